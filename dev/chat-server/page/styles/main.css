@@ -1,0 +1,4 @@
+@import './base.css';
+@import './auth.css';
+@import './chat.css';
+@import './messages.css';
