@@ -1,0 +1,43 @@
+import { existsSync } from 'node:fs'
+import path from 'node:path'
+
+import { type Browser, chromium } from 'playwright-core'
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable']
+
+const MACOS_EXECUTABLE_PATHS = [
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+]
+
+// Playwright's defaults already turn off background networking, updates and sync. The resolver
+// rule makes every host but loopback unreachable, also for redirects, which no route handler sees.
+const LAUNCH_ARGUMENTS = [
+  '--disable-quic',
+  '--no-proxy-server',
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+]
+
+/** Starts the installed Chromium, headless and restricted to loopback. */
+export function launchChromium(): Promise<Browser> {
+  return chromium.launch({ executablePath: findChromium(), args: LAUNCH_ARGUMENTS })
+}
+
+function findChromium(): string {
+  const { CHROMIUM_PATH, PATH = '' } = process.env
+  if (CHROMIUM_PATH) {
+    if (!existsSync(CHROMIUM_PATH)) throw new Error(`CHROMIUM_PATH ${CHROMIUM_PATH} does not exist`)
+    return CHROMIUM_PATH
+  }
+
+  const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
+    PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+  )
+  const executablePath = [...candidatePaths, ...MACOS_EXECUTABLE_PATHS].find(existsSync)
+  if (!executablePath) {
+    throw new Error(
+      `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Install Chromium, or set CHROMIUM_PATH to its executable.`,
+    )
+  }
+  return executablePath
+}
