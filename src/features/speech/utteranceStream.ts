@@ -32,7 +32,7 @@ export function createUtteranceStream(language: string): UtteranceStream {
 
   function createPipeline(): CharacterSink {
     const sentenceSplitter = createSentenceSplitter(languageCode, (markdown) => {
-      utterances.push(...splitLongText(convertToSpeechText(markdown, placeholders)))
+      utterances.push(...splitLongText(convertToSpeechText(markdown, languageCode)))
     })
     return createSilentTextFilter(createBlockParser(placeholders, sentenceSplitter))
   }

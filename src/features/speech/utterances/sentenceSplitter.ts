@@ -26,7 +26,7 @@ export function createSentenceSplitter(
     text += character
     if (terminatorIndex === null && TERMINATOR.test(character)) terminatorIndex = text.length - 1
     if (terminatorIndex !== null) checkTerminator(terminatorIndex)
-    if (text.length > nextCheckLength) checkLength()
+    if (text.length >= nextCheckLength) checkLength()
   }
 
   function checkTerminator(index: number): void {
@@ -40,7 +40,7 @@ export function createSentenceSplitter(
   }
 
   function checkLength(): void {
-    const isOverLong = shortenUrls(text).length > MAX_UTTERANCE_LENGTH && !endsInOpenSpan(text)
+    const isOverLong = shortenUrls(text).length >= MAX_UTTERANCE_LENGTH && !endsInOpenSpan(text)
     if (isOverLong || text.length >= MAX_MARKDOWN_LENGTH) {
       emitSentence(findSplitIndex(maskClosedSpans(text)))
     } else {

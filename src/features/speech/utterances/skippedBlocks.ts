@@ -20,7 +20,8 @@ export function parseBlockOpener(line: string, indent: number): SkippedBlock | n
   const fence = backtickFence ?? tildeFence
   if (fence) {
     // As in CommonMark, a fence that is shorter or indented four more spaces is content.
-    return { kind: 'code', closer: new RegExp(`\n[ \t>]{0,${indent + 3}}${fence}+[ \t]*\n$`) }
+    const closingFence = `${fence.charAt(0)}{${fence.length},}`
+    return { kind: 'code', closer: new RegExp(`\n[ \t>]{0,${indent + 3}}${closingFence}[ \t]*\n$`) }
   }
   if (line.startsWith(':::artifact')) return { kind: 'artifact', closer: DIRECTIVE_CLOSER }
   if (line.startsWith(':::thinking')) return { kind: 'hidden', closer: DIRECTIVE_CLOSER }
@@ -28,9 +29,11 @@ export function parseBlockOpener(line: string, indent: number): SkippedBlock | n
   return null
 }
 
-/** False for a formula that closes on the same line, and for a price rating such as `$$ Pizza`. */
+/** False for a formula that closes on the same line, and for a price key such as `$$ = moderate`. */
 function opensFormulaBlock(line: string): boolean {
   const content = line.slice(2).trim()
   const isClosed = /\$\$|\\\]/.test(content)
-  return FORMULA_OPENER.test(line) && !isClosed && (content === '' || /[\\=^]/.test(content))
+  return (
+    FORMULA_OPENER.test(line) && !isClosed && (content === '' || /\\|^\w[^$]*[=^]/.test(content))
+  )
 }

@@ -3,7 +3,7 @@ import { Lexer, type MarkedToken, type Token } from 'marked'
 import { convertFormula } from './formulas'
 import { convertHtmlTag, decodeEntities } from './htmlText'
 import { CODE_SPAN, FORMULA_SPAN } from './inlineSpans'
-import type { Placeholders } from './placeholders'
+import { getPlaceholders, type Placeholders } from './placeholders'
 import { shortenUrls } from './urls'
 
 /** As in `2 * 3`, `a*b`, `2**8` and `5~10`, where Markdown could see emphasis. */
@@ -17,17 +17,23 @@ const CODE_FORMULA_OR_OPERATOR = new RegExp(
 /** Emphasis that spans several sentences leaves one delimiter without its partner in each. */
 const UNPAIRED_DELIMITER = /[*`]|~~|(?<![\p{L}\p{N}_])_+|_+(?![\p{L}\p{N}_])/gu
 const FOOTNOTE_REFERENCE = /\[(?:\^\w+|[1-9]\d?)\]:?/g
+const ALERT_LABEL = /^\[!([A-Z]+)\]/
+/** A leading separator, the closing hashes of a heading, or the backslash of a hard line break. */
+const LINE_EDGE_MARKUP = /^[ ,]+| #+ ?$|\\ ?$/g
 /** Engines name these symbols ("vertical bar") where a reader would pause. */
 const VISUAL_SEPARATOR = /(?:^| )(?:[|•·]|[-=]>)(?: |$)| ?[→⇒⟶] ?/g
 
 /** Converts one sentence of inline Markdown to plain text, or to '' if it has nothing to say. */
-export function convertToSpeechText(markdown: string, placeholders: Placeholders): string {
+export function convertToSpeechText(markdown: string, languageCode: string): string {
+  const placeholders = getPlaceholders(languageCode)
   const source = replaceMath(shortenUrls(markdown), placeholders)
   const text = convertTokens(Lexer.lexInline(source), placeholders)
     .replace(/\s+/g, ' ')
-    .replace(/^[ ,]+|[ ,]#+$/g, '')
+    .replace(LINE_EDGE_MARKUP, '')
     .trim()
-  return /[\p{L}\p{N}]/u.test(text) ? text : ''
+  if (!/[\p{L}\p{N}]/u.test(text)) return ''
+  // Outside French, a space before the final mark is what remains of an emoji.
+  return languageCode === 'fr' ? text : text.replace(/(?<=\p{L}) ([!?]+)$/u, '$1')
 }
 
 /** Runs before marked, which knows no math and would read parts of it as Markdown. */
@@ -72,6 +78,7 @@ function convertPlainText(text: string): string {
   return (
     decodeEntities(text.replace(UNPAIRED_DELIMITER, ''))
       .replace(FOOTNOTE_REFERENCE, '')
+      .replace(ALERT_LABEL, '$1')
       .replace(VISUAL_SEPARATOR, ', ')
       // A removed emoji or citation can leave a space before punctuation.
       .replace(/ +([.,])(?= |$)/g, '$1')

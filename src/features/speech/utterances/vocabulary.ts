@@ -4,6 +4,8 @@ type Vocabulary = {
   leadingAbbreviations: Set<string>
   /** Can end a sentence, or are also ordinary words. */
   trailingAbbreviations: Set<string>
+  /** Can end a sentence, but often precede a capitalized word: "St. Louis", "3 Mio. Euro". */
+  attributiveAbbreviations: Set<string>
   /** Capitalized words that continue a time or a day of the month. */
   dateWords: Set<string>
   /** Make the following number an ordinal. */
@@ -20,10 +22,11 @@ type WordLists = Partial<Record<keyof Vocabulary, string>>
 const ENGLISH_WORDS: WordLists = {
   leadingAbbreviations: `Mr Mrs Ms Mx Dr Drs Prof Rev Hon Gov Sen Rep Pres Capt Lt Sgt Mt e.g i.e vs
     cf viz approx incl excl esp a.k.a`,
-  trailingAbbreviations: `etc al Inc Ltd Co Corp Bros Jr Sr Ave Blvd Rd Dept dept Univ No Nos Fig fig
-    Eq Vol vol Ch Sec Art pp ed est ext avg ca min max sec hr hrs mo yr yrs oz fl lb lbs ft sq mi
-    tsp tbsp Tbsp pt qt Jan Feb Mar Apr Jun Jul Aug Sep Sept Oct Nov Dec Mon Tue Tues Wed Thu Thurs
+  trailingAbbreviations: `etc al Inc Ltd Co Corp Ave Blvd Rd Sq Dept dept Univ No Nos Fig fig
+    Eq Vol vol Ch Sec Art pp ed est ext avg ca min max sec hr hrs mo yr yrs ft sq mi
+    Pub Jan Feb Mar Apr Jun Jul Aug Sep Sept Oct Nov Dec Mon Tue Tues Wed Thu Thurs
     Fri Sat Sun`,
+  attributiveAbbreviations: 'St Ft Jr Sr Bros Gen Col oz fl lb lbs tsp tbsp Tbsp pt qt',
   dateWords: `Monday Tuesday Wednesday Thursday Friday Saturday Sunday Eastern Central Mountain
     Pacific ET EST EDT CT CST CDT MT MST MDT PT PST PDT UTC GMT BST CET CEST`,
   letterLabels: 'vitamin plan option type grade gate terminal section appendix size point letter',
@@ -38,8 +41,8 @@ const WORDS_BY_LANGUAGE: Record<string, WordLists> = {
   de: {
     leadingAbbreviations: `z.B d.h u.a u.U z.T v.a i.d.R bzw ca ggf ggfs evtl inkl exkl zzgl bzgl vgl
       sog bspw mind max gem lt geb ehem insb Hr Fr Nr Tel Dipl Ing Dipl.-Ing med`,
-    trailingAbbreviations: `usw uvm Mio Mrd Tsd Std Min Sek Str Jh Jhd Chr Abs Abb Kap Bd Pck Stk Msp
-      MwSt tägl Mo Di Mi Do Sa So Okt Dez`,
+    trailingAbbreviations: 'usw uvm Jh Jhd Chr Abs Abb Kap Bd MwSt Mo Di Mi Do Sa So Okt Dez',
+    attributiveAbbreviations: 'Mio Mrd Tsd Std Min Sek Pck Stk Msp Dt dt engl lat allg tägl kl gr',
     dateWords: `Januar Jänner Februar März April Mai Juni Juli August September Oktober November
       Dezember Jan Feb Mär Apr Jun Jul Aug Sep Sept Okt Nov Dez Jahrhundert Jahrhunderts Jh Platz
       Stock Etage Klasse Liga Bundesliga Weltkrieg Geburtstag Auflage`,
@@ -62,6 +65,7 @@ const WORDS_BY_LANGUAGE: Record<string, WordLists> = {
     sentenceStarters:
       'Ce Cela Cette Dans Elle En Il Ils Je La Le Les Mais Nous Pour Si Un Une Vous',
   },
+  hi: { leadingAbbreviations: 'डॉ प्रो पं रु' },
   it: {
     leadingAbbreviations: 'sig dott prof avv ing es pag cfr',
     trailingAbbreviations: 'ecc art cap',
@@ -110,6 +114,7 @@ function createVocabulary(wordLists: WordLists): Vocabulary {
       ...leadingAbbreviations.map(capitalizeWord),
     ]),
     trailingAbbreviations: new Set(listWords('trailingAbbreviations')),
+    attributiveAbbreviations: new Set(listWords('attributiveAbbreviations')),
     dateWords: new Set(listWords('dateWords')),
     determiners: new Set(listWords('determiners')),
     letterLabels: new Set(listWords('letterLabels')),
