@@ -20,6 +20,8 @@ export interface PageConnection {
   /** Always settles, within the command's timeout. Rejects with a `PageCommandError`. */
   sendCommand(command: PageCommand): Promise<void>
   subscribe(listener: (event: PageEvent) => void): Unsubscribe
+  /** The `documentId` of the last `pageStateChanged`, or null if no document is there. */
+  getDocumentId(): string | null
 }
 
 /** Whether a page can take a question. `pending` covers loading and automatic sign-in. */
