@@ -5,6 +5,7 @@ import { logError } from '@/lib/logError'
 import type { RecordStorage } from '@/lib/recordStorage'
 import { createRequiredContext } from '@/lib/requiredContext'
 import { createTaskQueue } from '@/lib/taskQueue'
+import { isSameOrigin } from '@/lib/urls'
 import type { Services } from '@/services/services'
 
 import { findProfile, type Profile, type ProfileFields, profileSchema } from './profile'
@@ -41,7 +42,7 @@ export interface Profiles {
   /** The new profile becomes the active one. */
   createProfile(fields: ProfileFields, options: { isDemo: boolean }): Promise<Profile>
   /** A change of origin starts a new data store. */
-  updateProfile(profileId: string, fields: ProfileFields): Promise<Profile>
+  updateProfile(profileId: string, fields: Partial<ProfileFields>): Promise<Profile>
   activateProfile(profileId: string): void
   moveProfile(profileId: string, targetIndex: number): Promise<void>
   clearSiteData(profileId: string): Promise<void>
@@ -168,7 +169,7 @@ export function createProfiles(
       }),
     updateProfile: (profileId, fields) =>
       changeProfile(profileId, ({ url }) =>
-        new URL(url).origin === new URL(fields.url).origin
+        isSameOrigin(url, fields.url ?? url)
           ? fields
           : { ...fields, dataStoreId: system.createUuid() },
       ),

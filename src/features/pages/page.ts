@@ -1,0 +1,198 @@
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+import type { Profile } from '@/features/profiles/profile'
+import { isSameOrigin } from '@/lib/urls'
+import { createPageScript } from '@/page-script/injection'
+import type { Services } from '@/services/services'
+import type {
+  WebViewEvent,
+  WebViewHandle,
+  WebViewOptions,
+  WindowlessWebView,
+} from '@/services/webView'
+
+import type { LinkRouter } from './linkRouter'
+import { type LoadEvent, reduceLoadState } from './loadState'
+import { createPageChannel } from './pageChannel'
+import type { PageConnection } from './pageConnection'
+import { createPageState, type PageState, reducePageEvent } from './pageState'
+import { checkServer } from './serverCheck'
+
+// A second termination within this time is shown as a failure, which ends a crash loop.
+const MIN_RESTART_INTERVAL_MS = 10_000
+
+/** One profile's document and the web view, mounted or windowless, that holds it. */
+export interface Page {
+  profileId: string
+  dataStoreId: string
+  serverUrl: string
+  store: StoreApi<PageState>
+  connection: PageConnection
+  /** The options for the web view of the current `webViewVersion`. */
+  getWebViewOptions(): WebViewOptions
+  /** The `ref` of the mounted web view. */
+  attachView(view: WebViewHandle | null): void
+  hasView(): boolean
+  setHost(host: PageState['host']): void
+  /** Keeps the last page if the server does not answer. */
+  reloadPage(): Promise<void>
+  loadServerUrl(): void
+  goBack(): void
+  dismissFailure(): void
+  dispose(): void
+}
+
+interface PageDependencies {
+  services: Pick<Services, 'fetch' | 'scheduler' | 'webHost'>
+  linkRouter: LinkRouter
+  /** Called to try again after the data store could not be prepared. */
+  prepareDataStore(): void
+  onViewDetached(): void
+  onRestarted(): void
+}
+
+export function createPage(
+  { id: profileId, dataStoreId, url: serverUrl }: Profile,
+  { services, linkRouter, prepareDataStore, onViewDetached, onRestarted }: PageDependencies,
+): Page {
+  const { scheduler, webHost } = services
+  const store = createStore<PageState>(() => ({
+    ...createPageState(serverUrl),
+    host: 'none',
+    webViewVersion: 0,
+    isSigningIn: false,
+  }))
+  const script = createPageScript(serverUrl)
+  const linkSource = { serverUrl, dataStoreId }
+  let view: WebViewHandle | null = null
+  let windowlessView: WindowlessWebView | null = null
+  let lastRestartAtMs = -Infinity
+
+  function getWebView(): WindowlessWebView | WebViewHandle | null {
+    return windowlessView ?? view
+  }
+
+  const channel = createPageChannel({
+    serverUrl,
+    scheduler,
+    evaluateScript: (commandScript) => getWebView()?.evaluateScript(commandScript),
+  })
+  channel.subscribe((event) => {
+    store.setState((state) => reducePageEvent(state, event), true)
+    if (event.type === 'popupRequested') linkRouter.routeWindow(event.url, linkSource)
+  })
+
+  /** A login step on another site cannot be repeated, so the page starts over from the server. */
+  function getReloadUrl(): string {
+    const { url } = store.getState()
+    return isSameOrigin(url, serverUrl) ? url : serverUrl
+  }
+
+  function replaceWebView(host: PageState['host'], url: string): void {
+    windowlessView?.destroy()
+    windowlessView = null
+    channel.forgetDocument()
+    store.setState(({ webViewVersion }) => ({
+      ...createPageState(url),
+      host,
+      webViewVersion: webViewVersion + 1,
+    }))
+    if (host === 'windowless') windowlessView = webHost.createWindowlessWebView(getWebViewOptions())
+  }
+
+  function applyLoadEvent(event: LoadEvent): void {
+    store.setState((state) => ({ ...state, ...reduceLoadState(state, event) }))
+  }
+
+  function handleWebViewEvent(event: WebViewEvent): void {
+    if (event.type === 'messageReceived') {
+      channel.receiveMessage(event.senderUrl, event.data)
+    } else if (event.type === 'windowRequested') {
+      linkRouter.routeWindow(event.url, linkSource)
+    } else if (
+      event.type === 'processTerminated' &&
+      scheduler.getTimeMs() - lastRestartAtMs > MIN_RESTART_INTERVAL_MS
+    ) {
+      lastRestartAtMs = scheduler.getTimeMs()
+      replaceWebView(store.getState().host, getReloadUrl())
+      onRestarted()
+    } else {
+      applyLoadEvent(event)
+    }
+  }
+
+  function getWebViewOptions(): WebViewOptions {
+    const { url: initialUrl, webViewVersion } = store.getState()
+    return {
+      dataStoreId,
+      initialUrl,
+      trustedOrigin: new URL(serverUrl).origin,
+      script,
+      shouldLoadUrl(request) {
+        const decision = linkRouter.routeNavigation(request, {
+          serverUrl,
+          currentUrl: store.getState().url,
+        })
+        if (decision === 'blockInsecure')
+          applyLoadEvent({ type: 'insecureNavigationBlocked', url: request.url })
+        return decision === 'load'
+      },
+      onEvent(event) {
+        if (webViewVersion === store.getState().webViewVersion) handleWebViewEvent(event)
+      },
+    }
+  }
+
+  async function reloadPage(): Promise<void> {
+    const { hasContent, isRetrying, url } = store.getState()
+    if (isRetrying) return
+
+    // A failed load replaces the last page with an error page on Android, as a 502 does everywhere.
+    if (hasContent) {
+      store.setState({ isRetrying: true })
+      const { status } = await checkServer(services, serverUrl)
+      if (status === 'unreachable') {
+        store.setState({ isRetrying: false, failure: { reason: 'unreachable', url } })
+        return
+      }
+    }
+    loadUrl(getReloadUrl())
+  }
+
+  function loadUrl(url: string): void {
+    const { host, failure } = store.getState()
+    if (failure?.reason === 'crashed' || failure?.reason === 'dataStore') {
+      replaceWebView(host, url)
+      if (host === 'none') prepareDataStore()
+      return
+    }
+    store.setState({ kind: 'loading', progress: 0, failure: null, isRetrying: false })
+    getWebView()?.loadUrl(url)
+  }
+
+  return {
+    profileId,
+    dataStoreId,
+    serverUrl,
+    store,
+    connection: channel,
+    getWebViewOptions,
+    attachView(nextView) {
+      view = nextView
+      if (!view) onViewDetached()
+    },
+    hasView: () => view !== null,
+    setHost(host) {
+      if (host !== store.getState().host) replaceWebView(host, serverUrl)
+    },
+    reloadPage,
+    loadServerUrl: () => loadUrl(serverUrl),
+    goBack: () => view?.goBack(),
+    dismissFailure: () => store.setState({ failure: null }),
+    dispose() {
+      // Android unmounts nothing while the screen is locked, and the document must stop now.
+      view?.loadUrl('about:blank')
+      replaceWebView('none', serverUrl)
+    },
+  }
+}
