@@ -6,9 +6,9 @@ const DEFAULT_BUNDLE_ID = 'app.earshot.client'
 const DEFAULT_DEMO_URL = 'https://chat.librechat.ai'
 const DEVELOPMENT_LICENSE_EMAIL = 'licenses@earshot.test'
 
-const LIGHT_CHROME_COLOR = '#f5f5f5'
-const DARK_CHROME_COLOR = '#0a0a0a'
-const ICON_BACKGROUND_COLOR = '#262626'
+// The values of src/theme/tokens.ts: Expo's config loader cannot import a TypeScript module.
+const CHROME_COLOR = { light: '#f5f5f5', dark: '#0a0a0a' }
+const PRIMARY_COLOR = { light: '#262626', dark: '#f5f5f5' }
 
 const PERMISSION_TEXTS = {
   NSMicrophoneUsageDescription: 'Earshot listens to your questions during a voice chat.',
@@ -32,6 +32,7 @@ const ACCESSED_API_REASONS = {
 
 interface BuildSettings {
   bundleId: string
+  buildNumber: number
   appleTeamId: string | undefined
   demoUrl: string
   licenseEmail: string
@@ -65,6 +66,14 @@ function readDemoUrl(): string {
   return url
 }
 
+function readBuildNumber(): number {
+  const value = process.env.EARSHOT_BUILD_NUMBER || '1'
+  if (!/^[1-9]\d*$/.test(value)) {
+    throw new Error(`EARSHOT_BUILD_NUMBER must be a positive integer, got "${value}"`)
+  }
+  return Number(value)
+}
+
 function readBuildSettings(): BuildSettings {
   const isRelease = readChoice('EARSHOT_VARIANT', ['release', 'development']) !== 'development'
   const bundleId = process.env.EARSHOT_BUNDLE_ID || DEFAULT_BUNDLE_ID
@@ -72,6 +81,7 @@ function readBuildSettings(): BuildSettings {
   const carFlag = readChoice('EARSHOT_CAR', ['0', '1']) ?? (isRelease ? '1' : '0')
   return {
     bundleId: isRelease ? bundleId : `${bundleId}.dev`,
+    buildNumber: readBuildNumber(),
     appleTeamId: process.env.EARSHOT_APPLE_TEAM_ID || undefined,
     demoUrl: readDemoUrl(),
     licenseEmail: readLicenseEmail(isRelease),
@@ -80,7 +90,7 @@ function readBuildSettings(): BuildSettings {
 }
 
 export default function createAppConfig(): ExpoConfig {
-  const { bundleId, appleTeamId, demoUrl, licenseEmail } = readBuildSettings()
+  const { bundleId, buildNumber, appleTeamId, demoUrl, licenseEmail } = readBuildSettings()
   return {
     name: 'Earshot',
     slug: 'earshot',
@@ -89,9 +99,11 @@ export default function createAppConfig(): ExpoConfig {
     scheme: ['earshot', 'app'],
     orientation: 'default',
     userInterfaceStyle: 'automatic',
+    primaryColor: PRIMARY_COLOR.light,
     icon: './assets/images/icon-light.png',
     ios: {
       bundleIdentifier: bundleId,
+      buildNumber: String(buildNumber),
       appleTeamId,
       deploymentTarget: '17.0',
       supportsTablet: true,
@@ -115,12 +127,13 @@ export default function createAppConfig(): ExpoConfig {
     },
     android: {
       package: bundleId,
+      versionCode: buildNumber,
       // A backup would carry the servers' session cookies off the phone.
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: './assets/images/adaptive-icon.png',
         monochromeImage: './assets/images/adaptive-icon.png',
-        backgroundColor: ICON_BACKGROUND_COLOR,
+        backgroundColor: PRIMARY_COLOR.light,
       },
       // Expo's template and expo-file-system declare these.
       blockedPermissions: [
@@ -142,11 +155,15 @@ export default function createAppConfig(): ExpoConfig {
         {
           image: './assets/images/splash-light.png',
           imageWidth: 96,
-          backgroundColor: LIGHT_CHROME_COLOR,
-          dark: { image: './assets/images/splash-dark.png', backgroundColor: DARK_CHROME_COLOR },
+          backgroundColor: CHROME_COLOR.light,
+          dark: { image: './assets/images/splash-dark.png', backgroundColor: CHROME_COLOR.dark },
         },
       ],
       './plugins/withHomeNetworks',
+      ['./plugins/withAndroidAccentColor', PRIMARY_COLOR],
+      './plugins/withAndroidLaunchers',
+      './plugins/withAppShortcuts',
+      '@bacons/apple-targets',
     ],
     experiments: { typedRoutes: true, reactCompiler: true },
     extra: { demoUrl, licenseEmail },
