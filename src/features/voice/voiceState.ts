@@ -21,6 +21,13 @@ export interface StartRequest {
   isSignedOut?: boolean
 }
 
+/** A saved prompt, with the `values` collected so far in the order of its variables. */
+export interface PendingPrompt {
+  text: string
+  userName: string
+  values: string[]
+}
+
 export interface VoiceState {
   status: VoiceStatus
   /** Null exactly when `status` is `idle`. */
@@ -49,8 +56,7 @@ export interface VoiceState {
   /** Null while more utterances may arrive. It takes effect once all have been spoken. */
   turnResult: 'completed' | VoiceErrorReason | null
   needsNewChat: boolean
-  /** The saved prompt whose variable `values` are being collected. */
-  pendingPrompt: { text: string; userName: string; values: Record<string, string> } | null
+  pendingPrompt: PendingPrompt | null
 }
 
 export const IDLE_VOICE_STATE: VoiceState = {

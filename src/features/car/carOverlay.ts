@@ -1,0 +1,71 @@
+import { VOICE_ERRORS, type VoiceErrorReason } from '@/features/voice/voiceErrors'
+import { getMainAction, type MainAction, type VoiceState } from '@/features/voice/voiceState'
+import type { CarButton, CarOverlay, CarVoiceState } from '@/services/car'
+
+import { type CarAction, formatActionId } from './carActions'
+
+export const SIGN_IN_MESSAGE = 'Open the app on your phone to sign in'
+
+const STATE_LABELS: Record<CarVoiceState, string> = {
+  listening: 'Listening',
+  thinking: 'Thinking',
+  speaking: 'Speaking',
+  paused: 'Paused',
+}
+
+const MAIN_BUTTON_TITLES: Record<MainAction, string> = {
+  send: 'Send',
+  interrupt: 'Interrupt',
+  resume: 'Resume',
+}
+
+/** The errors that only the phone can resolve. A driver can retry all others. */
+const PHONE_ONLY_MESSAGES: Partial<Record<VoiceErrorReason, string>> = {
+  signedOut: SIGN_IN_MESSAGE,
+  permissionDenied: 'Open the app on your phone to allow the microphone',
+  consentRequired: 'Open the app on your phone to allow speech recognition',
+  languageUnsupported: 'Open the app on your phone to choose another voice language',
+  speechFailed: 'Open the app on your phone to choose another voice',
+  termsNotAccepted: 'Open the app on your phone to accept them',
+  attachmentStaged: 'Open the app on your phone to send or remove it',
+  approvalUnavailable: 'Approve it on your phone once you’ve parked',
+  unsupported: 'Choose another profile',
+  pauseTimeout: 'Start a new voice chat to continue',
+}
+
+function createButton(title: string, action: CarAction): CarButton {
+  return { title, actionId: formatActionId(action) }
+}
+
+export function getErrorOverlay(reason: VoiceErrorReason): CarOverlay {
+  const phoneOnlyMessage = PHONE_ONLY_MESSAGES[reason]
+  const closeButton = createButton('Close', { type: 'stop' })
+  return {
+    type: 'message',
+    title: VOICE_ERRORS[reason].title,
+    message: phoneOnlyMessage ?? 'Try again in a moment',
+    buttons: phoneOnlyMessage
+      ? [closeButton]
+      : [createButton('Try again', { type: 'retry' }), closeButton],
+  }
+}
+
+function getCarVoiceState({ status, isPreparing, pauseReason }: VoiceState): CarVoiceState {
+  if (pauseReason !== null) return 'paused'
+  return !isPreparing && (status === 'listening' || status === 'speaking') ? status : 'thinking'
+}
+
+/** Audio only: neither the question nor the answer reaches the display. */
+export function getVoiceOverlay(voice: VoiceState, profileName: string): CarOverlay {
+  const mainAction = getMainAction(voice)
+  const mainButtons = mainAction
+    ? [createButton(MAIN_BUTTON_TITLES[mainAction], { type: 'pressMainButton' })]
+    : []
+  return {
+    type: 'voice',
+    title: profileName,
+    state: getCarVoiceState(voice),
+    stateLabels: STATE_LABELS,
+    buttons: [...mainButtons, createButton('Stop', { type: 'stop' })],
+  }
+}
