@@ -11,8 +11,6 @@ const { outputFiles } = buildSync({
   bundle: true,
   minify: true,
   format: 'iife',
-  // injection.ts calls the entry point's exports through this variable.
-  globalName: 'pageScript',
   target: ['safari17', 'chrome100'],
   write: false,
 })

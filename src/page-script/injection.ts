@@ -3,8 +3,7 @@ import type { CommandEnvelope } from './protocol'
 
 /** The script for every document of a profile's web view. Running it twice has no effect. */
 export function createPageScript(serverUrl: string): string {
-  const { origin, pathname } = new URL(serverUrl)
-  return restrictToOrigin(origin, `${PAGE_SCRIPT_BUNDLE};pageScript.start(${toLiteral(pathname)})`)
+  return restrictToOrigin(new URL(serverUrl).origin, PAGE_SCRIPT_BUNDLE)
 }
 
 export function createCommandScript(origin: string, envelope: CommandEnvelope): string {
