@@ -12,7 +12,10 @@ export type ChatServerSettings = {
   totpFailure: AuthFailure | null
   /** The `Retry-After` header of a 429. */
   retryAfterSeconds: number
-  /** False: a login succeeds but sets no cookie, like a `Secure` cookie over plain http. */
+  /**
+   * False: a login succeeds but sets no cookie, like a `Secure` cookie over plain http. The chat
+   * appears, and its first request causes a full load of `login`.
+   */
   keepsSessionCookie: boolean
   /** `pending` disables the login button. An open login page notices the change to `solved`. */
   turnstile: 'off' | 'pending' | 'solved'
@@ -73,7 +76,7 @@ export type ReceivedQuestion = {
   conversationId: string
   email: string
   attachmentNames: string[]
-  /** True when it was submitted during an answer, through `api/agents/chat/steer`. */
+  /** Submitted during an answer. The page sends it again afterwards, as an ordinary question. */
   wasSteered: boolean
 }
 

@@ -46,8 +46,6 @@ function resolveRoute(config: StartupConfig, signal: AbortSignal): HTMLElement |
   }
 
   if (!path.startsWith('c/')) return 'c/new'
-  // A login whose cookies the browser refused returns to the login form from here.
-  if (!document.cookie.includes('session_hint=')) setAccessToken(null)
   if (!hasAccessToken()) return buildLoginPath()
   return createChatView(path === 'c/new' ? null : path.slice('c/'.length), signal)
 }

@@ -97,8 +97,12 @@ function answerTotp(
 }
 
 function sendNewSession({ response, context }: Exchange, login: TestLogin): void {
+  // Without its cookie, LibreChat works until the access token expires. Here that is immediate.
+  if (!context.settings.keepsSessionCookie) {
+    return sendJson(response, 200, { token: 'expired-access-token', user: toUser(login) })
+  }
   const session = context.sessions.createSession(login)
-  if (context.settings.keepsSessionCookie) setSessionCookies(response, session.refreshToken)
+  setSessionCookies(response, session.refreshToken)
   sendJson(response, 200, { token: session.accessToken, user: toUser(login) })
 }
 

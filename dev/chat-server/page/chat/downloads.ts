@@ -14,7 +14,7 @@ export function downloadCode(code: string, fileName: string): void {
   setTimeout(() => URL.revokeObjectURL(url), REVOKE_DELAY_MS)
 }
 
-/** As LibreChat's export does: a dispatched event on a detached anchor, never `click()`. */
+/** As LibreChat's export does: no `click()`, but an event that cannot bubble or be canceled. */
 export function exportConversation(turns: Turn[]): void {
   const sections = turns.map(({ isUser, parts }) => {
     const text = parts.map((part) => (part.type === 'text' ? part.text : '')).join('')
@@ -22,5 +22,7 @@ export function exportConversation(turns: Turn[]): void {
   })
   const url = URL.createObjectURL(new Blob([sections.join('\n')], { type: 'text/markdown' }))
   const anchor = createElement('a', { href: url, download: 'conversation.md' })
-  anchor.dispatchEvent(new MouseEvent('click', { bubbles: true, cancelable: true, view: window }))
+  document.body.append(anchor)
+  anchor.dispatchEvent(new MouseEvent('click', { bubbles: false, cancelable: false }))
+  anchor.remove()
 }
