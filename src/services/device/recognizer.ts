@@ -37,8 +37,8 @@ const ERROR_REASONS: Partial<Record<ExpoSpeechRecognitionErrorCode, RecognitionE
   busy: 'interrupted',
 }
 
-/** `resolving` lasts from `start` until the locale is known and the library is started. */
-type RecognizerState = 'idle' | 'resolving' | 'listening' | 'aborting'
+/** `resolving` waits for the locale, `starting` for the microphone, and `ending` for `end`. */
+type RecognizerState = 'idle' | 'resolving' | 'starting' | 'listening' | 'ending'
 
 async function getPermission(isOnDevice: boolean): Promise<MicrophonePermission> {
   const { granted, canAskAgain } = await (isOnDevice
@@ -78,6 +78,11 @@ export function createRecognizer(): SpeechRecognizer {
     if (state === 'listening') events.emit(event)
   }
 
+  function emitError(reason: RecognitionErrorReason): void {
+    state = 'ending'
+    events.emit({ type: 'error', reason })
+  }
+
   function endRecognition(): void {
     state = 'idle'
     setRecognizing(false)
@@ -101,12 +106,11 @@ export function createRecognizer(): SpeechRecognizer {
     if (startIndex !== startCount || state !== 'resolving') return
 
     if (locale === null) {
-      state = 'aborting'
-      events.emit({ type: 'error', reason: 'languageUnsupported' })
+      emitError('languageUnsupported')
       endRecognition()
       return
     }
-    state = 'listening'
+    state = 'starting'
     setRecognizing(true)
     Recognition.start({
       lang: locale,
@@ -131,14 +135,17 @@ export function createRecognizer(): SpeechRecognizer {
   })
   Recognition.addListener('error', ({ error }) => {
     if (error === 'aborted') return
-    emitWhileListening({ type: 'error', reason: ERROR_REASONS[error] ?? 'unavailable' })
+    if (state === 'starting' || state === 'listening')
+      emitError(ERROR_REASONS[error] ?? 'unavailable')
   })
   Recognition.addListener('audiostart', () => {
+    if (state === 'starting') state = 'listening'
     // iOS starts asynchronously, so an early abort can precede the start and leave the input open.
     if (state === 'idle') Recognition.abort()
   })
   Recognition.addListener('end', () => {
-    if (state === 'listening' || state === 'aborting') endRecognition()
+    // An abort that coincides with an error yields a second `end`, which may follow the next start.
+    if (state === 'listening' || state === 'ending') endRecognition()
   })
 
   return {
@@ -152,10 +159,10 @@ export function createRecognizer(): SpeechRecognizer {
     },
     abort() {
       if (state === 'resolving') {
-        state = 'aborting'
+        state = 'ending'
         queueMicrotask(endRecognition)
-      } else if (state === 'listening') {
-        state = 'aborting'
+      } else if (state === 'starting' || state === 'listening') {
+        state = 'ending'
         Recognition.abort()
       }
     },
