@@ -90,7 +90,8 @@ function readBuildSettings(): BuildSettings {
 }
 
 export default function createAppConfig(): ExpoConfig {
-  const { bundleId, buildNumber, appleTeamId, demoUrl, licenseEmail } = readBuildSettings()
+  const { bundleId, buildNumber, appleTeamId, demoUrl, licenseEmail, isCarEnabled } =
+    readBuildSettings()
   return {
     name: 'Earshot',
     slug: 'earshot',
@@ -143,6 +144,8 @@ export default function createAppConfig(): ExpoConfig {
       ],
     },
     plugins: [
+      // Mods run in reverse order, and this one extends the scene manifest of the next.
+      ...(isCarEnabled ? ['./plugins/withCar'] : []),
       ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-router', { root: 'app', sitemap: false }],
       // modules/voice-session owns the background audio service.
