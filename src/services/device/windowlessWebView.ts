@@ -19,7 +19,7 @@ export function createWindowlessWebView(options: WebViewOptions): WindowlessWebV
     switch (event.kind) {
       case 'navigationRequested': {
         const request = { url: event.url, isTopFrame: event.isTopFrame, isLinkActivation: false }
-        webHostModule.resolveNavigation(event.requestId, options.shouldLoadUrl(request))
+        webHostModule.resolveNavigation(webViewId, event.requestId, options.shouldLoadUrl(request))
         break
       }
       case 'progressed':
