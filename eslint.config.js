@@ -76,7 +76,7 @@ module.exports = defineConfig(
         { name: 'lucide-react-native', allowTypeImports: true, message: 'Import single icons.' },
       ],
     },
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/internal-regex': '^@/', 'import/resolver': { typescript: true } },
   },
   {
     files: ['**/*.ts', '**/*.tsx'],

@@ -24,14 +24,15 @@ export function launchChromium(): Promise<Browser> {
 }
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env
-  if (CHROMIUM_PATH) {
-    if (!existsSync(CHROMIUM_PATH)) throw new Error(`CHROMIUM_PATH ${CHROMIUM_PATH} does not exist`)
-    return CHROMIUM_PATH
+  const chromiumPath = process.env.CHROMIUM_PATH
+  if (chromiumPath) {
+    if (!existsSync(chromiumPath)) throw new Error(`CHROMIUM_PATH ${chromiumPath} does not exist`)
+    return chromiumPath
   }
 
+  const directories = process.env.PATH?.split(path.delimiter) ?? []
   const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
-    PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+    directories.map((directory) => path.join(directory, name)),
   )
   const executablePath = [...candidatePaths, ...MACOS_EXECUTABLE_PATHS].find(existsSync)
   if (!executablePath) {

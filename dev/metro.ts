@@ -1,10 +1,16 @@
 import { type ChildProcess, spawn, type SpawnOptions } from 'node:child_process'
 import { setTimeout } from 'node:timers/promises'
 
-const METRO_PORT = 8081
+import { METRO_PORT, METRO_URL } from './addresses'
+
 const STATUS_POLL_INTERVAL_MS = 250
 
-export const METRO_URL = `http://localhost:${METRO_PORT}`
+const OFFLINE_ENVIRONMENT = {
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_OFFLINE: '1',
+  // Without it, the CLI downloads the debugger's window and announces itself on the network.
+  EXPO_UNSTABLE_HEADLESS: '1',
+}
 
 export async function isMetroRunning(): Promise<boolean> {
   const response = await fetch(`${METRO_URL}/status`).catch(() => null)
@@ -16,7 +22,7 @@ export async function startMetro({ stdio, env }: SpawnOptions): Promise<ChildPro
   const metro = spawn(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'start', __dirname, '--port', String(METRO_PORT)],
-    { stdio, env: { ...process.env, ...env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' } },
+    { stdio, env: { ...process.env, ...env, ...OFFLINE_ENVIRONMENT } },
   )
   process.once('exit', () => metro.kill())
 

@@ -1,6 +1,6 @@
 import type { Browser, Page } from 'playwright-core'
 
-import { METRO_URL } from '../metro'
+import { METRO_URL } from '../addresses'
 
 import type { Variant } from './variants'
 

@@ -1,0 +1,7 @@
+/** A development build looks for Metro on this port. */
+export const METRO_PORT = 8081
+export const CHAT_SERVER_PORT = 3090
+export const IDENTITY_PROVIDER_PORT = 3091
+export const PREVIEW_PROXY_PORT = 3092
+
+export const METRO_URL = `http://localhost:${METRO_PORT}`
