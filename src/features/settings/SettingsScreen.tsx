@@ -37,6 +37,9 @@ export function SettingsScreen(): ReactElement {
   const [rate, changeRate] = useDebouncedSave(settings.rate, (value) =>
     savePreferences({ rate: value }),
   )
+  const [output, changeOutput] = useDebouncedSave(settings.output, (value) =>
+    savePreferences({ output: value }),
+  )
 
   return (
     <SettingsForm
@@ -44,13 +47,13 @@ export function SettingsScreen(): ReactElement {
       licenseStatusLabel={licenseStatusLabel}
       appVersion={config.appVersion}
       speechOutput={{
-        output: settings.output,
+        output,
         voiceName: voices
           ? (voices.find(({ id }) => id === settings.voice)?.name ?? 'Automatic')
           : '',
         rate,
         providerHost: settings.provider && getHost(settings.provider.baseUrl),
-        onOutputChange: (output) => void savePreferences({ output }),
+        onOutputChange: changeOutput,
         onRateChange: changeRate,
         onOpenVoice: () => router.navigate('/settings/voice'),
         onOpenProvider: () => router.navigate('/settings/provider'),

@@ -3,7 +3,7 @@ import AudioLines from 'lucide-react-native/icons/audio-lines'
 import Gauge from 'lucide-react-native/icons/gauge'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 
 import { Footnote } from '@/components/ui/Footnote'
 import { Row } from '@/components/ui/Row'
@@ -11,7 +11,7 @@ import { Section } from '@/components/ui/Section'
 import { SliderRow } from '@/components/ui/SliderRow'
 import { MAX_RATE, MIN_RATE, type VoicePreferences } from '@/features/speech/voiceSettings'
 import { SPACING } from '@/theme/tokens'
-import { useAppearance } from '@/theme/useColors'
+import { useAppearance, useColors } from '@/theme/useColors'
 
 type Output = VoicePreferences['output']
 
@@ -48,6 +48,7 @@ export function SpeechOutputSection({
   onOpenProvider,
 }: SpeechOutputSectionProps): ReactElement {
   const appearance = useAppearance()
+  const colors = useColors()
   return (
     <Section
       title="Speech output"
@@ -61,6 +62,8 @@ export function SpeechOutputSection({
             onOutputChange(label === OUTPUT_LABELS.remote ? 'remote' : 'system')
           }
           selectedIndex={output === 'remote' ? 1 : 0}
+          // Replaces Android's wallpaper color; an accent always means a profile.
+          tintColor={Platform.select({ android: colors.fill })}
           values={[OUTPUT_LABELS.system, OUTPUT_LABELS.remote]}
         />
       </View>

@@ -5,23 +5,24 @@ import { useServices } from '@/services/services'
 export const SAVE_DELAY_MS = 400
 
 /**
- * A slider's value, which follows the drag at once and is saved when the drag pauses. The timer
- * outlives the screen, so closing it loses nothing. `saveValue` must not reject.
+ * A native control's value, which follows the input at once, is saved when the input pauses, and
+ * returns to `savedValue` if the save failed. The timer outlives the screen, so closing it loses
+ * nothing. `saveValue` must not reject.
  */
-export function useDebouncedSave(
-  savedValue: number,
-  saveValue: (value: number) => Promise<void>,
-): [number, (value: number) => void] {
+export function useDebouncedSave<Value extends number | string>(
+  savedValue: Value,
+  saveValue: (value: Value) => Promise<void>,
+): [Value, (value: Value) => void] {
   const { scheduler } = useServices()
-  const [draftValue, setDraftValue] = useState<number | null>(null)
+  const [draftValue, setDraftValue] = useState<Value | null>(null)
   const cancelTimerRef = useRef<(() => void) | null>(null)
 
-  async function saveDraft(value: number): Promise<void> {
+  async function saveDraft(value: Value): Promise<void> {
     await saveValue(value)
     setDraftValue((latestValue) => (latestValue === value ? null : latestValue))
   }
 
-  function changeValue(value: number): void {
+  function changeValue(value: Value): void {
     setDraftValue(value)
     cancelTimerRef.current?.()
     cancelTimerRef.current = scheduler.startTimer(SAVE_DELAY_MS, () => void saveDraft(value))

@@ -28,7 +28,7 @@ export function getNativeLanguageName(language: string): string | undefined {
   return findLanguageNames(language)[1]
 }
 
-/** One tag for each name in `languages`, in the order of the names. */
+/** Sorts by name. Of several tags with the same name, only the last is kept. */
 export function sortLanguages(languages: string[]): string[] {
   const languagesByName = new Map(languages.map((tag) => [getLanguageName(tag), tag]))
   return [...languagesByName].sort(([a], [b]) => a.localeCompare(b)).map(([, tag]) => tag)

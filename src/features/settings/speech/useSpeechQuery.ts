@@ -5,7 +5,6 @@ import { logError } from '@/lib/logError'
 import type { Voice } from '@/services/audio'
 import { type Services, useServices } from '@/services/services'
 
-import { sortLanguages } from './languageNames'
 import { useVoiceLanguage } from './useVoiceLanguage'
 
 type SpeechQuery<Result> = (services: Services, language: string) => Promise<Result>
@@ -49,10 +48,10 @@ const queryVoices: SpeechQuery<Voice[]> = async ({ systemVoice }, language) =>
 
 const queryLanguages: SpeechQuery<string[]> = async ({ recognizer, systemVoice }) => {
   const languages = await listOrEmpty(recognizer.listLanguages())
-  if (languages.length > 0) return sortLanguages(languages)
+  if (languages.length > 0) return languages
   // Before Android 13 the recognizer cannot list its languages.
   const voices = await listOrEmpty(systemVoice.listVoices())
-  return sortLanguages(voices.map((voice) => voice.language))
+  return voices.map((voice) => voice.language)
 }
 
 const queryOnDeviceSupport: SpeechQuery<boolean> = ({ recognizer }, language) =>
