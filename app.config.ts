@@ -39,8 +39,11 @@ interface BuildSettings {
   isCarEnabled: boolean
 }
 
-function readChoice(name: string, choices: string[]): string | undefined {
-  const value = process.env[name]
+function parseChoice(
+  name: string,
+  value: string | undefined,
+  choices: string[],
+): string | undefined {
   if (value && !choices.includes(value)) {
     throw new Error(`${name} must be one of ${choices.join(', ')}, got "${value}"`)
   }
@@ -75,17 +78,21 @@ function readBuildNumber(): number {
 }
 
 function readBuildSettings(): BuildSettings {
-  const isRelease = readChoice('EARSHOT_VARIANT', ['release', 'development']) !== 'development'
+  const variant = parseChoice('EARSHOT_VARIANT', process.env.EARSHOT_VARIANT, [
+    'release',
+    'development',
+  ])
+  const isRelease = variant !== 'development'
   const bundleId = process.env.EARSHOT_BUNDLE_ID || DEFAULT_BUNDLE_ID
-  // Signing fails without Apple's CarPlay entitlement, which a developer's account may lack.
-  const carFlag = readChoice('EARSHOT_CAR', ['0', '1']) ?? (isRelease ? '1' : '0')
+  const carFlag = parseChoice('EARSHOT_CAR', process.env.EARSHOT_CAR, ['0', '1'])
   return {
     bundleId: isRelease ? bundleId : `${bundleId}.dev`,
     buildNumber: readBuildNumber(),
     appleTeamId: process.env.EARSHOT_APPLE_TEAM_ID || undefined,
     demoUrl: readDemoUrl(),
     licenseEmail: readLicenseEmail(isRelease),
-    isCarEnabled: carFlag === '1',
+    // Signing fails without Apple's CarPlay entitlement, which a developer's account may lack.
+    isCarEnabled: carFlag ? carFlag === '1' : isRelease,
   }
 }
 
