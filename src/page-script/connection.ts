@@ -3,7 +3,7 @@ import { withTimeout } from './dom'
 import { isUnreachableStatus, subscribeRequests } from './requestObserver'
 
 const PROBE_TIMEOUT_MS = 8000
-const RECONNECT_PROBE_INTERVAL_MS = 10_000
+const RECONNECT_PROBE_INTERVAL_MS = 5000
 
 /**
  * One request proves little: a tool server's route can answer 502, and a service worker answers

@@ -60,7 +60,7 @@ function startPageScript(): void {
     runCommand(command).then(
       () => postEvent({ type: 'commandCompleted', commandId }),
       (error: unknown) => {
-        logError(error)
+        if (!(error instanceof CommandError)) logError(error)
         const reason = error instanceof CommandError ? error.reason : 'requestFailed'
         postEvent({ type: 'commandFailed', commandId, reason })
       },

@@ -10,6 +10,7 @@ import {
 } from './elements'
 import { CONVERSATION_PAGES, getRoute, NEW_CHAT_PAGE, resolveRoute } from './routes'
 
+const BUTTON_TIMEOUT_MS = 2000
 const NAVIGATION_TIMEOUT_MS = 3000
 const CONTROL_TIMEOUT_MS = 6000
 
@@ -27,7 +28,9 @@ export async function openNewChat(): Promise<void> {
   const isEmptyNewChat = (): boolean => isNewChat() && !hasMessages()
   if (isEmptyNewChat()) return
 
-  const button = findNewChatButton()
+  // The header gains its button only when the first answer of a conversation has ended.
+  if (!findNewChatButton()) findStopButton()?.click()
+  const button = await waitForDom(findNewChatButton, hasMessages() ? BUTTON_TIMEOUT_MS : 0)
   button?.click()
   if (button && (await waitForDom(isEmptyNewChat, NAVIGATION_TIMEOUT_MS))) return
 

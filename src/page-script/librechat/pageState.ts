@@ -56,7 +56,7 @@ export function createPageState(session: Session): PageState {
     const form = loginForm ?? findTotpForm()
     if (form) {
       // A signed-in page that loads at the login route shows the form until its refresh returns.
-      const isSessionUnknown = session.isRefreshing() && session.getStatus() === 'unknown'
+      const isSessionUnknown = session.isRefreshing() && session.getStatus() === 'pending'
       if (isSessionUnknown || form.button === completedFormButton) return 'loading'
       return loginForm ? 'login' : 'totp'
     }

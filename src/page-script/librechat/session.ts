@@ -14,7 +14,8 @@ declare global {
   }
 }
 
-type SessionStatus = 'unknown' | 'signedIn' | 'signedOut'
+/** `pending` lasts until the page uses a token: it finishes its own redirects before that. */
+type SessionStatus = 'pending' | 'signedIn' | 'signedOut'
 
 const TOKEN_ROUTES = [LOGIN_API, TOTP_API, REFRESH_API]
 
@@ -22,7 +23,7 @@ const TOKEN_ROUTES = [LOGIN_API, TOTP_API, REFRESH_API]
 export interface Session {
   getStatus(): SessionStatus
   isRefreshing(): boolean
-  /** The listener is called after each response that issues or refuses a token, and on logout. */
+  /** The listener is called whenever the status, the token or `isRefreshing` may have changed. */
   subscribe(listener: (hasNewToken: boolean) => void): () => void
   /** An authenticated GET. Throws a `CommandError` if the session has ended. */
   fetchRoute(route: string): Promise<Response>
@@ -30,13 +31,14 @@ export interface Session {
 
 export function createSession(): Session {
   const changes = createEmitter<boolean>()
-  let status: SessionStatus = 'unknown'
+  let status: SessionStatus = 'pending'
   let accessToken: string | null = null
   let pendingRefresh: Promise<void> | null = null
 
   function setToken(token: string | null): void {
     accessToken = token
-    status = token ? 'signedIn' : 'signedOut'
+    if (!token) status = 'signedOut'
+    else if (status === 'signedOut') status = 'pending'
   }
 
   async function readTokenResponse(request: ObservedRequest, isRefresh: boolean): Promise<void> {
@@ -58,9 +60,11 @@ export function createSession(): Session {
     } else if (route === LOGOUT_API) {
       setToken(null)
       changes.emit(false)
-    } else if (status === 'unknown' && request.authorization?.startsWith('Bearer ')) {
+    } else if (status === 'pending' && request.authorization?.startsWith('Bearer ')) {
       // A script that is injected late has missed the response that issued the token.
-      setToken(request.authorization.slice('Bearer '.length))
+      accessToken ??= request.authorization.slice('Bearer '.length)
+      status = 'signedIn'
+      changes.emit(false)
     }
   })
 
@@ -94,7 +98,7 @@ export function createSession(): Session {
     isRefreshing: () => pendingRefresh !== null,
     subscribe: changes.subscribe,
     async fetchRoute(route) {
-      await (status === 'unknown' ? refreshToken() : pendingRefresh)
+      await (status === 'pending' && !accessToken ? refreshToken() : pendingRefresh)
       const usedToken = accessToken
       const response = await fetchWithToken(route)
       if (response.status !== 401) return response
