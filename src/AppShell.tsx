@@ -1,7 +1,8 @@
 import { useFonts } from 'expo-font'
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router'
+import { hide as hideSplashScreen } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
-import type { ReactElement, ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useEffect } from 'react'
 
 import { ReduceMotionContext, useSystemReduceMotion } from '@/components/ui/useReduceMotion'
 import { useAppearance, useColors } from '@/theme/useColors'
@@ -19,7 +20,12 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement | 
   const isMotionReduced = useSystemReduceMotion()
   const colors = useColors()
   const baseTheme = useAppearance() === 'dark' ? DarkTheme : DefaultTheme
-  if (!areFontsLoaded && !fontError) return null
+  const isReady = areFontsLoaded || fontError !== null
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen()
+  }, [isReady])
+  if (!isReady) return null
 
   const navigationColors = {
     ...baseTheme.colors,

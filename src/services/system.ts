@@ -32,7 +32,7 @@ export interface ConfirmationRequest {
 
 export interface MenuItem {
   title: string
-  sfSymbol: 'gearshape' | 'arrow.clockwise' | 'pencil' | 'house'
+  sfSymbol: 'gearshape' | 'arrow.clockwise' | 'pencil'
   onSelect(): void
 }
 

@@ -10,13 +10,13 @@ export function AppMark({ size }: { size: number }): ReactElement {
   return (
     <IconTile size={size} backgroundColor={colors.primary}>
       <Svg height={size * 0.7} viewBox="0 0 24 24" width={size * 0.7}>
-        <Circle cx={5.6} cy={12} fill={colors.inverse} r={2.4} />
+        <Circle cx={6.5} cy={12} fill={colors.inverse} r={2.6} />
         <Path
-          d="M11.3 7.9a6.6 6.6 0 0 1 0 8.2M16.5 4.5a12.6 12.6 0 0 1 0 15"
+          d="M12 7.4a6.6 6.6 0 0 1 0 9.2M16.2 4a11.8 11.8 0 0 1 0 16"
           fill="none"
           stroke={colors.inverse}
           strokeLinecap="round"
-          strokeWidth={2.2}
+          strokeWidth={2.4}
         />
       </Svg>
     </IconTile>

@@ -23,6 +23,8 @@ const MIN_RESTART_INTERVAL_MS = 10_000
 
 /** One profile's document and the web view, mounted or windowless, that holds it. */
 export interface Page {
+  /** Differs from that of any earlier page of the profile. */
+  id: string
   profileId: string
   dataStoreId: string
   serverUrl: string
@@ -43,7 +45,7 @@ export interface Page {
 }
 
 interface PageDependencies {
-  services: Pick<Services, 'fetch' | 'scheduler' | 'webHost'>
+  services: Pick<Services, 'fetch' | 'scheduler' | 'system' | 'webHost'>
   linkRouter: LinkRouter
   /** Called to try again after the data store could not be prepared. */
   prepareDataStore(): void
@@ -56,12 +58,7 @@ export function createPage(
   { services, linkRouter, prepareDataStore, onViewDetached, onRestarted }: PageDependencies,
 ): Page {
   const { scheduler, webHost } = services
-  const store = createStore<PageState>(() => ({
-    ...createPageState(serverUrl),
-    host: 'none',
-    webViewVersion: 0,
-    isSigningIn: false,
-  }))
+  const store = createStore(() => createPageState(serverUrl))
   const script = createPageScript(serverUrl)
   const linkSource = { serverUrl, dataStoreId }
   let view: WebViewHandle | null = null
@@ -92,9 +89,10 @@ export function createPage(
     windowlessView?.destroy()
     windowlessView = null
     channel.forgetDocument()
-    store.setState(({ webViewVersion }) => ({
+    store.setState(({ webViewVersion, isSigningIn }) => ({
       ...createPageState(url),
       host,
+      isSigningIn,
       webViewVersion: webViewVersion + 1,
     }))
     if (host === 'windowless') windowlessView = webHost.createWindowlessWebView(getWebViewOptions())
@@ -171,6 +169,7 @@ export function createPage(
   }
 
   return {
+    id: services.system.createId(),
     profileId,
     dataStoreId,
     serverUrl,

@@ -15,10 +15,15 @@ export interface PageState extends LoadState {
   isSigningIn: boolean
 }
 
-export function createPageState(
-  url: string,
-): Omit<PageState, 'host' | 'webViewVersion' | 'isSigningIn'> {
-  return { ...createLoadState(url), kind: 'loading', isRetrying: false }
+export function createPageState(url: string): PageState {
+  return {
+    ...createLoadState(url),
+    host: 'none',
+    webViewVersion: 0,
+    kind: 'loading',
+    isRetrying: false,
+    isSigningIn: false,
+  }
 }
 
 export function reducePageEvent(state: PageState, event: PageEvent): PageState {

@@ -1,0 +1,1 @@
+export { SignInSheetScreen as default } from '@/features/login/SignInSheetScreen'
