@@ -1,7 +1,7 @@
 import path from 'node:path'
 import { runInThisContext } from 'node:vm'
 
-import { cleanup, render, waitFor } from '@testing-library/react-native'
+import { cleanup, render, screen, waitFor } from '@testing-library/react-native'
 import { ExpoRoot } from 'expo-router'
 import { getMockContext } from 'expo-router/testing-library'
 import type { Page } from 'playwright-core'
@@ -51,6 +51,8 @@ export interface TestApp {
   /** Waits for a live web view of the profile. Of two, this is the newer: the sign-in sheet's. */
   findWebView(profileName: string): Promise<ChromiumWebView>
   findPage(profileName: string): Promise<Page>
+  /** False while the profile's page is unmounted, inactive or covered. */
+  isPageVisible(profileName: string): boolean
   renderRoutes(): void
   /** Moves the app to the background, hides its pages and locks the keychain, or the reverse. */
   setScreenLocked(isLocked: boolean): Promise<void>
@@ -141,6 +143,8 @@ async function startApp(
         return webView
       }),
     findPage: async (profileName) => (await testApp.findWebView(profileName)).getPage(),
+    isPageVisible: (profileName) =>
+      screen.queryAllByTestId(testApp.getProfile(profileName).dataStoreId).length > 0,
     renderRoutes() {
       // `renderRouter` does the same, but turns on fake timers, which would stall Playwright.
       render(

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native'
+import { Platform, View } from 'react-native'
 
 import type { WebViewComponent, WebViewOptions } from '@/services/webView'
 
@@ -73,7 +73,7 @@ export function createChromiumWebHost({
     webViews,
     WebView(props) {
       useWebViewBackend(props, (options) => addWebView(options, false))
-      return null
+      return <View testID={props.dataStoreId} />
     },
     async setPagesHidden(isHidden) {
       arePagesHidden = isHidden
