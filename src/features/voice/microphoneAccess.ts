@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
+import { runWithTimeout } from '@/features/speech/cancellation'
 import type { VoiceSettings } from '@/features/speech/voiceSettings'
 import { logError } from '@/lib/logError'
 import { createRequiredContext } from '@/lib/requiredContext'
@@ -8,18 +9,21 @@ import type { MicrophonePermission, RecognitionOptions } from '@/services/audio'
 import type { Services } from '@/services/services'
 import type { ConfirmationRequest } from '@/services/system'
 
+/** Android binds a system service for this query, which may never reply. */
+const SUPPORT_QUERY_TIMEOUT_MS = 10_000
+
 type AccessResult = RecognitionOptions | 'permissionDenied' | 'consentRequired'
 
 export interface MicrophoneAccess {
   /** `denied` shows the lock. Read at creation and whenever the app returns to the foreground. */
   store: StoreApi<{ permission: MicrophonePermission }>
   /** Resolves with how to recognize speech, or with the reason why that is not allowed. */
-  requestAccess(options: { allowsDialogs: boolean }): Promise<AccessResult>
+  requestAccess(options: { allowsDialogs: boolean; signal: AbortSignal }): Promise<AccessResult>
   refreshPermission(): Promise<void>
 }
 
 interface MicrophoneAccessDependencies {
-  services: Pick<Services, 'system' | 'recognizer'>
+  services: Pick<Services, 'system' | 'scheduler' | 'recognizer'>
   voiceSettings: VoiceSettings
   toasts: Toasts
 }
@@ -35,7 +39,7 @@ const CONSENT_REQUEST: ConfirmationRequest = {
 }
 
 export function createMicrophoneAccess({
-  services: { system, recognizer },
+  services: { system, scheduler, recognizer },
   voiceSettings,
   toasts,
 }: MicrophoneAccessDependencies): MicrophoneAccess {
@@ -64,14 +68,24 @@ export function createMicrophoneAccess({
   system.subscribeForeground((isForeground) => {
     if (isForeground) refreshPermission().catch(logError)
   })
+  // Recognition off the device needs a second permission.
+  voiceSettings.store.subscribe((next, previous) => {
+    const isRecognitionChanged =
+      next.language !== previous.language ||
+      next.allowsNetworkRecognition !== previous.allowsNetworkRecognition
+    if (isRecognitionChanged) refreshPermission().catch(logError)
+  })
   refreshPermission().catch(logError)
 
   return {
     store,
     refreshPermission,
-    async requestAccess({ allowsDialogs }) {
+    async requestAccess({ allowsDialogs, signal }) {
       const language = voiceSettings.getLanguage()
-      const isOnDevice = await recognizer.supportsOnDevice(language)
+      const isOnDevice = await runWithTimeout(
+        { scheduler, timeoutMs: SUPPORT_QUERY_TIMEOUT_MS, signal },
+        () => recognizer.supportsOnDevice(language),
+      )
       let permission = await recognizer.getPermission(isOnDevice)
 
       if (permission !== 'denied' && !isOnDevice && !hasConsent()) {

@@ -92,7 +92,7 @@ export function createSessionRuntime(options: SessionRuntimeOptions): SessionRun
   async function prepareSession(): Promise<VoiceErrorReason | null> {
     lease.retryLoad()
     const allowsDialogs = !isInCar && getPageErrorReason() === null
-    const access = await options.microphoneAccess.requestAccess({ allowsDialogs })
+    const access = await options.microphoneAccess.requestAccess({ allowsDialogs, signal })
     if (typeof access === 'string') return getPageErrorReason() ?? access
 
     recognitionOptions = access
@@ -105,6 +105,7 @@ export function createSessionRuntime(options: SessionRuntimeOptions): SessionRun
     prepareSession().then(
       (reason) => onEvent(reason === null ? { type: 'prepared' } : { type: 'turnFailed', reason }),
       (error: unknown) => {
+        if (signal.aborted) return
         logError(error)
         onEvent({ type: 'turnFailed', reason: 'recognitionFailed' })
       },

@@ -188,6 +188,16 @@ describe('permission and consent', () => {
     expect(app.microphoneAccess.store.getState().permission).toBe('denied')
   })
 
+  it('shows the lock when only off-device recognition is denied and becomes needed', async () => {
+    app.services.recognizer.getPermission = async (isOnDevice) =>
+      isOnDevice ? 'granted' : 'denied'
+
+    await app.voiceSettings.updateSettings({ language: 'fr-FR', allowsNetworkRecognition: true })
+    await flushPromises()
+
+    expect(app.microphoneAccess.store.getState().permission).toBe('denied')
+  })
+
   it('asks once before recognizing off the device', async () => {
     await app.voiceSettings.updateSettings({ language: 'fr-FR' })
 
@@ -206,6 +216,15 @@ describe('permission and consent', () => {
 
     expect(app.getState().errorReason).toBe('consentRequired')
     expect(app.services.recognizer.starts).toEqual([])
+  })
+
+  it('fails after 10 s if the on-device support query never settles', async () => {
+    app.services.recognizer.supportsOnDevice = () => new Promise(() => {})
+    await app.startSession()
+
+    await app.services.scheduler.advanceTime(10_000)
+
+    expect(app.getState().errorReason).toBe('recognitionFailed')
   })
 
   it('fails when the audio session cannot be activated', async () => {
