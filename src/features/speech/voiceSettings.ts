@@ -36,13 +36,13 @@ const voiceSettingsSchema = z.object({
     .nullable(),
   /** The secret storage key of the provider's API key. Null exactly when `provider` is. */
   remoteKeyRef: z.string().nullable(),
-  /** Secrets to remove. Secret storage cannot list its keys, so this is their only index. */
+  /** Secrets that a replacement or a failed save left behind, until they have been removed. */
   unusedKeyRefs: z.array(z.string()),
 })
 
 const storedKeySchema = z.object({ origin: z.string(), apiKey: z.string() })
 
-export type VoiceSettingsState = z.infer<typeof voiceSettingsSchema>
+type VoiceSettingsState = z.infer<typeof voiceSettingsSchema>
 
 export type VoicePreferences = Omit<
   VoiceSettingsState,
@@ -125,7 +125,7 @@ export function createVoiceSettings({
     return storedKey?.origin === getOrigin(baseUrl) ? storedKey.apiKey : null
   }
 
-  /** Indexes the secret before writing it, so no failure can orphan it. Returns its reference. */
+  /** Lists the secret as unused first, so no failure can orphan it. Returns its reference. */
   async function writeApiKey(baseUrl: string, apiKey: string): Promise<string> {
     const keyRef = `speech-key.${system.createId()}`
     await updateState(({ unusedKeyRefs }) => ({ unusedKeyRefs: [...unusedKeyRefs, keyRef] }))

@@ -4,10 +4,10 @@ import type { VoiceErrorReason } from './voiceErrors'
  * `sending` lasts until the server starts to answer. `streaming` waits for the next sentence, and
  * `speaking` plays one, whether or not the answer is still arriving.
  */
-export type VoiceStatus = 'idle' | 'listening' | 'sending' | 'streaming' | 'speaking' | 'error'
+type VoiceStatus = 'idle' | 'listening' | 'sending' | 'streaming' | 'speaking' | 'error'
 
 /** A car session is always a conversation, starts a new chat and shows no dialog on the phone. */
-export type VoiceSource = 'phone' | 'car'
+type VoiceSource = 'phone' | 'car'
 
 /** `interruption` is a call or an alarm. `outputDisconnected` is unplugged headphones. */
 export type PauseReason = 'interruption' | 'outputDisconnected'
