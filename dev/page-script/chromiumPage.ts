@@ -30,8 +30,8 @@ export interface ChromiumPage extends PageDriver {
 export interface ChromiumPageOptions {
   /** Default: the server's root. */
   url?: string
-  /** Run at the start of every document. Default: the bridge, then the page script. */
-  startScripts?: string[]
+  /** Returns the scripts that run at the start of every document. Default: bridge, page script. */
+  startScripts?(pageScript: string): string[]
   isHidden?: boolean
 }
 
@@ -40,14 +40,15 @@ export async function openChromiumPage(
   serverUrl: string,
   {
     url = serverUrl,
-    startScripts = [BRIDGE_SCRIPT, createPageScript(serverUrl)],
+    startScripts = (pageScript) => [BRIDGE_SCRIPT, pageScript],
     isHidden = false,
   }: ChromiumPageOptions = {},
 ): Promise<ChromiumPage> {
   const page = await context.newPage()
   const driver = createPageDriver(new URL(serverUrl).origin, (script) => page.evaluate(script))
   await page.exposeFunction('sendToTest', driver.receiveMessage)
-  await page.addInitScript([...(isHidden ? [HIDDEN_PAGE_SCRIPT] : []), ...startScripts].join(';\n'))
+  if (isHidden) await page.addInitScript(HIDDEN_PAGE_SCRIPT)
+  await page.addInitScript(startScripts(createPageScript(serverUrl)).join(';\n'))
   await page.goto(url, { waitUntil: 'commit' })
   return { ...driver, page }
 }

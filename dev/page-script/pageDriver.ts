@@ -49,7 +49,9 @@ export function createPageDriver(
     receiveMessage(message) {
       const messageBytes = Buffer.byteLength(message)
       if (messageBytes >= MAX_MESSAGE_BYTES) {
-        throw new RangeError(`message must be under ${MAX_MESSAGE_BYTES} bytes, got ${messageBytes}`)
+        throw new RangeError(
+          `message must be under ${MAX_MESSAGE_BYTES} bytes, got ${messageBytes}`,
+        )
       }
       events.push(pageEventSchema.parse(JSON.parse(message)))
     },

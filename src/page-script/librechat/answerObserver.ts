@@ -26,6 +26,7 @@ import type { Session } from './session'
 /** After a network error the page sends a question up to three times, 1 s and 2 s apart. */
 const MAX_QUESTION_ATTEMPTS = 3
 const QUESTION_RETRY_TIMEOUT_MS = 4000
+const REFRESH_TIMEOUT_MS = 20_000
 /** The page closes and reopens a stream when it returns to the foreground. */
 const STREAM_REOPEN_TIMEOUT_MS = 1500
 
@@ -118,7 +119,7 @@ export function observeAnswer(options: AnswerOptions): AnswerObserver {
   }
 
   async function followQuestion(request: ObservedRequest): Promise<void> {
-    window.clearTimeout(timer)
+    cancelRetryTimeout()
     expectedRequest = 'stream'
     questionSent.resolve(true)
     // Before v0.8.2, and for a request that the server denies, this response is the stream.
@@ -146,7 +147,7 @@ export function observeAnswer(options: AnswerOptions): AnswerObserver {
   }
 
   async function followStream(request: ObservedRequest): Promise<void> {
-    window.clearTimeout(timer)
+    cancelRetryTimeout()
     streamOpened.resolve()
     request.subscribeText(interpreter.openConnection())
     streamRequest = request
@@ -155,7 +156,6 @@ export function observeAnswer(options: AnswerOptions): AnswerObserver {
     const { status, outcome } = await request.response
     if (hasEnded() || request !== streamRequest) return
     if (status === 401) return handleUnauthorized()
-    isUnauthorized = false
     // 404: the answer ended while no stream was open. 409: a newer answer has replaced it.
     if (status === 404 || status === 409) return finishFromMessages()
     if (status === 403) return fail('requestError')
@@ -167,7 +167,12 @@ export function observeAnswer(options: AnswerOptions): AnswerObserver {
 
   function handleUnauthorized(): void {
     isUnauthorized = true
-    if (session.getStatus() === 'signedOut') fail('signedOut')
+    timer = window.setTimeout(() => fail('signedOut'), REFRESH_TIMEOUT_MS)
+  }
+
+  function cancelRetryTimeout(): void {
+    isUnauthorized = false
+    window.clearTimeout(timer)
   }
 
   async function finishFromMessages(): Promise<void> {
