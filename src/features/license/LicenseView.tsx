@@ -104,7 +104,7 @@ export function LicenseView({
           <Button
             label={
               commercialPrice
-                ? `Confirm commercial use · ${commercialPrice}`
+                ? `Confirm commercial use (${commercialPrice})`
                 : 'Confirm commercial use'
             }
             variant={isPurchasePending(record, PRODUCT_IDS.commercial) ? 'secondary' : 'primary'}

@@ -29,7 +29,7 @@ function describeRecognition(supportsOnDevice: boolean, allowsNetwork: boolean):
   }
   return allowsNetwork
     ? 'This phone can’t recognise this language on its own, so what you say goes to its speech service, such as Apple’s or Google’s.'
-    : 'This phone can’t recognise this language on its own. Choose another, or turn on online recognition to send what you say to its speech service, such as Apple’s or Google’s.'
+    : 'This phone can’t recognise this language on its own. Choose another, or turn on online recognition to use Apple’s or Google’s speech service.'
 }
 
 export function ListeningSection({

@@ -31,7 +31,7 @@ export interface SpeechOutputSectionProps {
 }
 
 function describeOutput(output: Output, providerHost: string | null): string {
-  if (providerHost === null) return 'To use an outside provider, add its address and your key.'
+  if (providerHost === null) return 'Add your own key to use an outside provider.'
   return output === 'remote'
     ? `Answers go to ${providerHost} to be spoken. If it fails, the system voice takes over.`
     : 'Nothing goes to your provider while the system voice is selected.'

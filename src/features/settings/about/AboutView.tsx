@@ -49,8 +49,8 @@ export function AboutView({ appVersion, onOpenNotices }: AboutViewProps): ReactE
         />
         <TopicRow
           icon={KeyRound}
-          title="Logins stay on this phone"
-          text="Saved logins and keys are kept in its secure storage, and go only to the address you saved them for."
+          title="Logins are kept safe"
+          text="Saved logins and keys are kept in this phone’s secure storage, and go only to the address you saved them for."
         />
       </Section>
       <Section title="Terms of use">

@@ -21,7 +21,7 @@ const LINK_TOPIC: Topic = {
 }
 
 // The quoted names and phrases are declared in targets/ and modules/shortcuts.
-const TOPICS: Record<'ios' | 'android', Record<'tap' | 'handsFree', Topic[]>> = {
+const TOPICS: Record<'ios' | 'android', Record<'tap' | 'automation', Topic[]>> = {
   ios: {
     tap: [
       {
@@ -40,7 +40,7 @@ const TOPICS: Record<'ios' | 'android', Record<'tap' | 'handsFree', Topic[]>> = 
         text: 'On iOS 18 or later, open Control Centre, tap + and add “Start voice chat” or “Open profile”.',
       },
     ],
-    handsFree: [
+    automation: [
       {
         icon: Mic,
         title: 'Siri',
@@ -72,7 +72,7 @@ const TOPICS: Record<'ios' | 'android', Record<'tap' | 'handsFree', Topic[]>> = 
         text: 'Touch and hold the Earshot icon for “Start voice chat” and your profiles. Drag one out to keep it.',
       },
     ],
-    handsFree: [
+    automation: [
       {
         icon: Mic,
         title: 'Digital assistant',
@@ -84,7 +84,7 @@ const TOPICS: Record<'ios' | 'android', Record<'tap' | 'handsFree', Topic[]>> = 
 }
 
 export function ShortcutsView({ platform }: { platform: keyof typeof TOPICS }): ReactElement {
-  const { tap, handsFree } = TOPICS[platform]
+  const { tap, automation } = TOPICS[platform]
   return (
     <FormScrollView>
       <ScreenHeader title="Widgets and shortcuts" />
@@ -97,7 +97,7 @@ export function ShortcutsView({ platform }: { platform: keyof typeof TOPICS }): 
         ))}
       </Section>
       <Section title="Assistants and automations">
-        {handsFree.map((topic) => (
+        {automation.map((topic) => (
           <TopicRow key={topic.title} {...topic} />
         ))}
       </Section>

@@ -10,7 +10,7 @@ import { useProfiles } from '@/features/profiles/profiles'
 import { useToasts } from '@/lib/toasts'
 import { useServices } from '@/services/services'
 
-import { ProfileListView } from './ProfileListView'
+import { ProfileListView, type ReorderState } from './ProfileListView'
 
 export function ProfileListScreen(): ReactElement {
   const { system } = useServices()
@@ -18,7 +18,7 @@ export function ProfileListScreen(): ReactElement {
   const profiles = useProfiles()
   const profileList = useStore(profiles.store, (state) => state.profiles)
   const licenseStatusLabel = useStore(useLicense().store, getLicenseStatusLabel)
-  const [selectedProfileId, setSelectedProfileId] = useState<string | null>(null)
+  const [reorderState, setReorderState] = useState<ReorderState | null>(null)
 
   async function moveProfile({ id, name }: Profile, targetIndex: number): Promise<void> {
     system.playHaptic('selection')
@@ -32,8 +32,8 @@ export function ProfileListScreen(): ReactElement {
     <ProfileListView
       profiles={profileList}
       licenseStatusLabel={licenseStatusLabel}
-      selectedProfileId={selectedProfileId}
-      onSelect={setSelectedProfileId}
+      reorderState={reorderState}
+      onReorderStateChange={setReorderState}
       onMove={(profile, targetIndex) =>
         void moveProfile(profile, targetIndex).catch(toasts.reportSaveFailure)
       }

@@ -19,12 +19,17 @@ import { listMoves } from './profileMoves'
 import { ProfileRow } from './ProfileRow'
 import { ReorderBar } from './ReorderBar'
 
+/** Exists while the list is in its reorder mode. */
+export interface ReorderState {
+  /** The profile that the reorder bar moves. */
+  selectedProfileId: string | null
+}
+
 interface ProfileListViewProps {
   profiles: Profile[]
   licenseStatusLabel: string
-  /** The profile that the reorder bar moves. Null outside the reorder mode. */
-  selectedProfileId: string | null
-  onSelect(profileId: string | null): void
+  reorderState: ReorderState | null
+  onReorderStateChange(reorderState: ReorderState | null): void
   onMove(profile: Profile, targetIndex: number): void
   onEdit(profileId: string): void
   onAdd(): void
@@ -34,8 +39,8 @@ interface ProfileListViewProps {
 export function ProfileListView({
   profiles,
   licenseStatusLabel,
-  selectedProfileId,
-  onSelect,
+  reorderState,
+  onReorderStateChange,
   onMove,
   onEdit,
   onAdd,
@@ -44,7 +49,7 @@ export function ProfileListView({
   const listRef = useRef<FlatList<Profile>>(null)
   const isMotionReduced = useReduceMotion()
   const defaultProfile = getDefaultProfile(profiles)
-  const selectedIndex = profiles.findIndex(({ id }) => id === selectedProfileId)
+  const selectedIndex = profiles.findIndex(({ id }) => id === reorderState?.selectedProfileId)
   const selectedProfile = profiles[selectedIndex]
 
   useEffect(() => {
@@ -71,14 +76,14 @@ export function ProfileListView({
     )
   }
 
-  const modeButton = selectedProfile ? (
-    <Button label="Done" size="compact" onPress={() => onSelect(null)} />
+  const modeButton = reorderState ? (
+    <Button label="Done" size="compact" onPress={() => onReorderStateChange(null)} />
   ) : (
     <Button
       label="Reorder"
       size="compact"
       variant="secondary"
-      onPress={() => onSelect(defaultProfile.id)}
+      onPress={() => onReorderStateChange({ selectedProfileId: null })}
     />
   )
   // Above the profiles, so that they are in reach however long the list is.
@@ -97,10 +102,10 @@ export function ProfileListView({
         items={profiles}
         keyExtractor={({ id }) => id}
         ListFooterComponent={
-          <Footnote text="Widgets, shortcuts and your voice assistant start with the default profile: the first of your own in this list." />
+          <Footnote text="Your first server is the default. Widgets, shortcuts and your voice assistant start there." />
         }
         ListHeaderComponent={
-          selectedProfile ? (
+          reorderState ? (
             <Footnote text="Select a profile, then move it with the buttons below." />
           ) : (
             actions
@@ -113,17 +118,21 @@ export function ProfileListView({
           <ProfileRow
             profile={profile}
             isDefault={profile === defaultProfile}
-            isSelected={selectedProfile && profile === selectedProfile}
+            isSelected={reorderState ? profile === selectedProfile : undefined}
             moves={listMoves(profiles, index)}
             onMove={(targetIndex) => onMove(profile, targetIndex)}
-            onPress={() => (selectedProfile ? onSelect(profile.id) : onEdit(profile.id))}
+            onPress={() =>
+              reorderState
+                ? onReorderStateChange({ selectedProfileId: profile.id })
+                : onEdit(profile.id)
+            }
           />
         )}
       />
-      {selectedProfile && (
+      {reorderState && (
         <ReorderBar
           moves={listMoves(profiles, selectedIndex)}
-          onMove={(targetIndex) => onMove(selectedProfile, targetIndex)}
+          onMove={(targetIndex) => selectedProfile && onMove(selectedProfile, targetIndex)}
         />
       )}
     </>

@@ -1,6 +1,5 @@
+import Check from 'lucide-react-native/icons/check'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import Circle from 'lucide-react-native/icons/circle'
-import CircleDot from 'lucide-react-native/icons/circle-dot'
 import type { ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 
@@ -10,7 +9,7 @@ import { useIsLargeText } from '@/components/ui/useIsLargeText'
 import type { Profile } from '@/features/profiles/profile'
 import { ProfileAvatar } from '@/features/profiles/ProfileAvatar'
 import { getHost } from '@/lib/urls'
-import { RADIUS, SPACING } from '@/theme/tokens'
+import { MAX_CHROME_FONT_SCALE, RADIUS, SPACING } from '@/theme/tokens'
 import { useColors } from '@/theme/useColors'
 
 import { MOVE_LABELS, type ProfileMove } from './profileMoves'
@@ -26,6 +25,17 @@ interface ProfileRowProps {
   onPress(): void
 }
 
+function RowIndicator({ isSelected }: Pick<ProfileRowProps, 'isSelected'>): ReactElement {
+  const colors = useColors()
+  if (isSelected === undefined) return <ChevronRight color={colors.tertiary} size={18} />
+  if (!isSelected) return <View style={[styles.radio, { borderColor: colors.tertiary }]} />
+  return (
+    <View style={[styles.radio, { backgroundColor: colors.primary, borderColor: colors.primary }]}>
+      <Check color={colors.inverse} size={14} strokeWidth={3} />
+    </View>
+  )
+}
+
 export function ProfileRow({
   profile,
   isDefault,
@@ -38,8 +48,6 @@ export function ProfileRow({
   const isLargeText = useIsLargeText()
   const host = getHost(profile.url)
   const marks = [...(isDefault ? ['Default'] : []), ...(profile.isDemo ? ['Demo'] : [])]
-  const SelectionIcon = isSelected ? CircleDot : Circle
-  const TrailingIcon = isSelected === undefined ? ChevronRight : SelectionIcon
 
   return (
     <Pressable
@@ -52,10 +60,7 @@ export function ProfileRow({
         if (move) onMove(move.targetIndex)
       }}
       onPress={onPress}
-      style={({ pressed }) => [
-        rowStyles.row,
-        (pressed || isSelected) && { backgroundColor: colors.hairline },
-      ]}
+      style={({ pressed }) => [rowStyles.row, pressed && { backgroundColor: colors.fill }]}
     >
       <ProfileAvatar profile={profile} size={40} />
       <View style={styles.texts}>
@@ -71,14 +76,16 @@ export function ProfileRow({
             </View>
           ))}
         </View>
-        <Text variant="smallMono" tone="secondary" numberOfLines={isLargeText ? 2 : 1}>
+        <Text
+          variant="smallMono"
+          tone="secondary"
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          numberOfLines={isLargeText ? 2 : 1}
+        >
           {host}
         </Text>
       </View>
-      <TrailingIcon
-        color={isSelected ? colors.primary : colors.tertiary}
-        size={isSelected === undefined ? 18 : 20}
-      />
+      <RowIndicator isSelected={isSelected} />
     </Pressable>
   )
 }
@@ -88,5 +95,13 @@ const styles = StyleSheet.create({
   title: { alignItems: 'center', columnGap: 6, flexDirection: 'row' },
   wrappedTitle: { flexWrap: 'wrap' },
   name: { flexShrink: 1 },
+  radio: {
+    alignItems: 'center',
+    borderRadius: RADIUS.full,
+    borderWidth: 1.5,
+    height: 22,
+    justifyContent: 'center',
+    width: 22,
+  },
   mark: { borderRadius: RADIUS.full, paddingHorizontal: SPACING.sm, paddingVertical: 1 },
 })

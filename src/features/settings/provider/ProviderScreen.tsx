@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react'
+import { Keyboard } from 'react-native'
 import { useStore } from 'zustand'
 
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard'
@@ -47,8 +48,14 @@ export function ProviderScreen(): ReactElement {
     setTestStatus('idle')
   }
 
-  async function testProvider(): Promise<void> {
+  /** Hides the keyboard, which would cover the lower errors and the test result. */
+  function revealErrors(): void {
+    Keyboard.dismiss()
     setShowsErrors(!fields)
+  }
+
+  async function testProvider(): Promise<void> {
+    revealErrors()
     if (!fields) return
     setTestStatus('running')
     const result = await speechPreview.testProvider(fields, startTask())
@@ -56,7 +63,7 @@ export function ProviderScreen(): ReactElement {
   }
 
   async function saveProvider(): Promise<void> {
-    setShowsErrors(!fields)
+    revealErrors()
     if (!fields) return
     setIsSaving(true)
     try {

@@ -1,4 +1,5 @@
-import { parseBaseUrl, type ServerUrlError } from '@/features/profiles/serverUrl'
+import { parseBaseUrl } from '@/features/profiles/serverUrl'
+import { SERVER_URL_ERROR_MESSAGES } from '@/features/profiles/serverUrlMessages'
 import type { ProviderFields } from '@/features/speech/voiceSettings'
 import { getHost, isSameOrigin } from '@/lib/urls'
 
@@ -7,11 +8,9 @@ export type ProviderDraft = Record<keyof ProviderFields, string>
 
 export type ProviderErrors = Partial<ProviderDraft>
 
-const URL_ERROR_MESSAGES: Record<ServerUrlError, string> = {
+const URL_ERROR_MESSAGES = {
+  ...SERVER_URL_ERROR_MESSAGES,
   invalidUrl: 'Enter an address such as speech.example.com/v1.',
-  httpsRequired: 'Use https. Plain http works only on your own network.',
-  credentialsInUrl: 'Leave the username and password out of the address.',
-  unsupportedScheme: 'Start the address with https://.',
 }
 
 /** Providers document the full endpoint, which the app appends itself. */
