@@ -46,6 +46,7 @@ module.exports = {
       ...commonOptions,
       displayName: `e2e-${platform}`,
       preset: `jest-expo/${platform}`,
+      setupFiles: platform === 'android' ? ['<rootDir>/e2e/support/setUpAndroid.ts'] : [],
       testMatch: ['<rootDir>/e2e/*.test.tsx'],
     })),
   ],

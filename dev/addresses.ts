@@ -5,3 +5,10 @@ export const IDENTITY_PROVIDER_PORT = 3091
 export const PREVIEW_PROXY_PORT = 3092
 
 export const METRO_URL = `http://localhost:${METRO_PORT}`
+
+/**
+ * Browsers resolve every name under `localhost` to loopback. The preview's iframes use subdomains
+ * of this one, which makes them same-site, so that their cookies and storage are not blocked.
+ */
+export const PREVIEW_HOSTNAME = 'earshot.localhost'
+export const PREVIEW_ORIGIN = `http://${PREVIEW_HOSTNAME}:${METRO_PORT}`

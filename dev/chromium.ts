@@ -15,7 +15,7 @@ const MACOS_EXECUTABLE_PATHS = [
 const LAUNCH_ARGUMENTS = [
   '--disable-quic',
   '--no-proxy-server',
-  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost, EXCLUDE *.localhost',
 ]
 
 /** Starts the installed Chromium, headless and restricted to loopback. */

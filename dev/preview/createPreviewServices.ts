@@ -5,7 +5,7 @@ import { createFakeServices, type FakeServices } from '../fakes/fakeServices'
 import { createFakeSystem } from '../fakes/fakeSystem'
 
 import { IframeWebView } from './IframeWebView'
-import { createProxyUrl } from './proxyUrls'
+import { createProxyUrl, restoreUrl } from './proxyUrls'
 
 const SPEECH_MS_PER_CHARACTER = 50
 
@@ -23,7 +23,9 @@ export function createPreviewServices(): FakeServices {
   services.fetch.handleRequest = async (url, init) => {
     const proxyUrl = createProxyUrl(url, 'fetch')
     if (!proxyUrl) throw new TypeError(`the preview reaches loopback only, got url ${url}`)
-    return fetch(proxyUrl, init)
+    const response = await fetch(proxyUrl, init)
+    const responseUrl = restoreUrl(response.url, new URL(url).hostname)
+    return Object.defineProperty(response, 'url', { value: responseUrl })
   }
 
   const { speak } = systemVoice

@@ -1,12 +1,12 @@
 // Runs first in every proxied document, and does for it what a native web view does.
 import type { WebViewEvent } from '@/services/webView'
 
-import { METRO_URL } from '../addresses'
+import { PREVIEW_ORIGIN } from '../addresses'
 
 export type FrameMessage = WebViewEvent | { type: 'scaleChanged'; scale: string }
 
 function postToApp(message: FrameMessage): void {
-  parent.postMessage(message, METRO_URL)
+  parent.postMessage(message, PREVIEW_ORIGIN)
 }
 
 /** The app's scripts run only in a top frame, so `top` is shadowed. */
@@ -50,7 +50,7 @@ function startBridge(statusCode: number): void {
   })
   addEventListener('load', () => postToApp({ type: 'loadFinished', url }))
   addEventListener('message', ({ origin, data }) => {
-    if (origin === METRO_URL) evaluateScript(data)
+    if (origin === PREVIEW_ORIGIN) evaluateScript(data)
   })
   addEventListener('click', (event) => {
     const link = event.target instanceof Element ? event.target.closest('a') : null

@@ -3,7 +3,7 @@ import { createProxyUrl, restoreUrl } from './proxyUrls'
 describe('createProxyUrl', () => {
   it('gives each data store its own origin', () => {
     expect(createProxyUrl('http://127.0.0.1:3090/c/new?a=1', 'store-a')).toBe(
-      'http://store-a-3090.localhost:3092/c/new?a=1',
+      'http://store-a-3090.earshot.localhost:3092/c/new?a=1',
     )
   })
 
@@ -17,7 +17,7 @@ describe('createProxyUrl', () => {
 
 describe('restoreUrl', () => {
   it("returns the server's own URL", () => {
-    expect(restoreUrl('http://store-a-3090.localhost:3092/login', '127.0.0.1')).toBe(
+    expect(restoreUrl('http://store-a-3090.earshot.localhost:3092/login', '127.0.0.1')).toBe(
       'http://127.0.0.1:3090/login',
     )
   })

@@ -11,7 +11,7 @@ import { text } from 'node:stream/consumers'
 
 import { buildSync } from 'esbuild'
 
-import { METRO_URL, PREVIEW_PROXY_PORT } from '../addresses'
+import { PREVIEW_ORIGIN, PREVIEW_PROXY_PORT } from '../addresses'
 import { listenOnLoopback, sendText } from '../chat-server/httpUtils'
 
 import { createProxyUrl, parseProxyHost } from './proxyUrls'
@@ -40,8 +40,8 @@ function forwardRequest(request: IncomingMessage, response: ServerResponse): voi
   const isDocument = request.headers['sec-fetch-dest'] === 'iframe'
 
   // The bridge runs whatever its parent sends, so only the preview may be its parent.
-  response.setHeader('Content-Security-Policy', `frame-ancestors ${METRO_URL}`)
-  response.setHeader('Access-Control-Allow-Origin', METRO_URL)
+  response.setHeader('Content-Security-Policy', `frame-ancestors ${PREVIEW_ORIGIN}`)
+  response.setHeader('Access-Control-Allow-Origin', PREVIEW_ORIGIN)
 
   function reportFailure(): void {
     if (isDocument && !response.headersSent) sendText(response, 502, addBridge('', 0), 'html')
@@ -88,10 +88,6 @@ function rewriteHeaders(
     const redirectUrl = new URL(headers.location, targetUrl)
     headers.location = createProxyUrl(redirectUrl.href, dataStoreId) ?? 'about:blank'
   }
-  // The iframe is cross-site, where browsers accept no other kind of cookie.
-  headers['set-cookie'] = (headers['set-cookie'] ?? []).map(
-    (cookie) => `${cookie}; SameSite=None; Secure; Partitioned`,
-  )
   return headers
 }
 

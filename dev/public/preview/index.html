@@ -18,7 +18,7 @@
 
       <h2><label for="utterance">Tap the microphone, then say</label></h2>
       <form id="utterance-form">
-        <input id="utterance" value="Plan a weekend on the coast" required />
+        <input id="utterance" value="Is the coast road faster?" required />
         <button id="say" disabled>Say</button>
       </form>
 
