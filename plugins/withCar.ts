@@ -20,9 +20,8 @@ const RUNTIME_STARTUP = `
     // Expo starts React Native only for a window scene. This starts it for the CarPlay scene, without
     // a root view. The factory keeps one host, so the scene that connects second attaches to it.
     _ = NotificationCenter.default.addObserver(
-      forName: UIScene.willConnectNotification, object: nil, queue: .main
-    ) { notification in
-      if notification.object is UIWindowScene { return }
+      forName: Notification.Name("EarshotCarConnected"), object: nil, queue: .main
+    ) { _ in
       factory.rootViewFactory.initializeReactHost(
         launchOptions: nil,
         bundleConfiguration: factory.bundleConfiguration,

@@ -51,6 +51,13 @@ describe('with the car flag on', () => {
     expect(project.readText(APP_DELEGATE_PATH)).toContain('initializeReactHost(')
   })
 
+  it('observes the notification that the scene delegate posts', () => {
+    const expectedName = 'Notification.Name("EarshotCarConnected")'
+
+    expect(project.readText(APP_DELEGATE_PATH)).toContain(expectedName)
+    expect(readSourceFile('modules/car/ios/CarSceneDelegate.swift')).toContain(expectedName)
+  })
+
   it('exports the car service', async () => {
     const manifest = await project.readManifest()
 

@@ -5,6 +5,11 @@ export interface CarButton {
   title: string
 }
 
+export interface CarVoiceButton extends CarButton {
+  /** CarPlay has no voice control button without an image. */
+  sfSymbol: string
+}
+
 export interface CarRow extends CarButton {
   subtitle: string | null
   opensList: boolean
@@ -24,9 +29,10 @@ export type CarOverlay =
       type: 'voice'
       title: string
       state: CarVoiceState
-      /** CarPlay needs every state's label when the template is created. */
+      /** CarPlay needs every state's label and buttons when the template is created. */
       stateLabels: Record<CarVoiceState, string>
-      /** At most two. */
+      stateButtons: Record<CarVoiceState, CarVoiceButton[]>
+      /** The buttons of `state`. At most two. */
       buttons: CarButton[]
     }
   | { type: 'message'; title: string; message: string; buttons: CarButton[] }

@@ -130,6 +130,14 @@ describe('a conversation', () => {
     expect(states).toEqual(['listening', 'thinking', 'speaking', 'listening'])
   })
 
+  it('supplies the buttons of a later state with the first overlay', async () => {
+    const { stateButtons } = car.getModel().overlay
+
+    await app.dictateText('Is it far?')
+
+    expect(car.getModel().overlay.buttons).toEqual(stateButtons.thinking)
+  })
+
   it('shows neither the question nor the answer', async () => {
     await app.dictateText('Is Zermatt far?')
     await app.completeAnswer('Zermatt is near.')

@@ -1,6 +1,6 @@
 import { VOICE_ERRORS, type VoiceErrorReason } from '@/features/voice/voiceErrors'
-import { getMainAction, type MainAction, type VoiceState } from '@/features/voice/voiceState'
-import type { CarButton, CarOverlay, CarVoiceState } from '@/services/car'
+import type { VoiceState } from '@/features/voice/voiceState'
+import type { CarButton, CarOverlay, CarVoiceButton, CarVoiceState } from '@/services/car'
 
 import { type CarAction, formatActionId } from './carActions'
 
@@ -13,10 +13,11 @@ const STATE_LABELS: Record<CarVoiceState, string> = {
   paused: 'Paused',
 }
 
-const MAIN_BUTTON_TITLES: Record<MainAction, string> = {
-  send: 'Send',
-  interrupt: 'Interrupt',
-  resume: 'Resume',
+const STATE_BUTTONS: Record<CarVoiceState, CarVoiceButton[]> = {
+  listening: createVoiceButtons('Send', 'arrow.up'),
+  thinking: createVoiceButtons('Interrupt', 'mic.fill'),
+  speaking: createVoiceButtons('Interrupt', 'mic.fill'),
+  paused: createVoiceButtons('Resume', 'play.fill'),
 }
 
 /** The errors that only the phone can resolve. A driver can retry all others. */
@@ -35,6 +36,13 @@ const PHONE_ONLY_MESSAGES: Partial<Record<VoiceErrorReason, string>> = {
 
 function createButton(title: string, action: CarAction): CarButton {
   return { title, actionId: formatActionId(action) }
+}
+
+function createVoiceButtons(mainTitle: string, mainSfSymbol: string): CarVoiceButton[] {
+  return [
+    { ...createButton(mainTitle, { type: 'pressMainButton' }), sfSymbol: mainSfSymbol },
+    { ...createButton('Stop', { type: 'stop' }), sfSymbol: 'stop.fill' },
+  ]
 }
 
 export function getErrorOverlay(reason: VoiceErrorReason): CarOverlay {
@@ -57,15 +65,13 @@ function getCarVoiceState({ status, isPreparing, pauseReason }: VoiceState): Car
 
 /** Audio only: neither the question nor the answer reaches the display. */
 export function getVoiceOverlay(voice: VoiceState, profileName: string): CarOverlay {
-  const mainAction = getMainAction(voice)
-  const mainButtons = mainAction
-    ? [createButton(MAIN_BUTTON_TITLES[mainAction], { type: 'pressMainButton' })]
-    : []
+  const state = getCarVoiceState(voice)
   return {
     type: 'voice',
     title: profileName,
-    state: getCarVoiceState(voice),
+    state,
     stateLabels: STATE_LABELS,
-    buttons: [...mainButtons, createButton('Stop', { type: 'stop' })],
+    stateButtons: STATE_BUTTONS,
+    buttons: STATE_BUTTONS[state],
   }
 }

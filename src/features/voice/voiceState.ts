@@ -79,7 +79,7 @@ export const IDLE_VOICE_STATE: VoiceState = {
   pendingPrompt: null,
 }
 
-export type MainAction = 'send' | 'interrupt' | 'resume'
+type MainAction = 'send' | 'interrupt' | 'resume'
 
 /** What the main button does in `state`, or null if it does nothing. */
 export function getMainAction({
