@@ -1,14 +1,6 @@
 import { setAudioModeAsync } from 'expo-audio'
-import type { SetCategoryOptions } from 'expo-speech-recognition'
 
 import { createTaskQueue } from '@/lib/taskQueue'
-
-/** The recognizer sets the category at each start, and any difference causes a route change. */
-export const IOS_SESSION_CATEGORY: SetCategoryOptions = {
-  category: 'playAndRecord',
-  categoryOptions: ['defaultToSpeaker', 'allowBluetooth', 'allowBluetoothA2DP'],
-  mode: 'default',
-}
 
 // The OS has one audio session for the process, so the adapters share this state.
 const enqueueTask = createTaskQueue()

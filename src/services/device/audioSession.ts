@@ -1,10 +1,9 @@
-import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition'
 import { AppRegistry, Platform } from 'react-native'
 
 import { HEADLESS_TASK_KEY, voiceSessionModule } from '../../../modules/voice-session'
 import type { AudioSession } from '../audio'
 
-import { enqueueSessionChange, IOS_SESSION_CATEGORY } from './audioMode'
+import { enqueueSessionChange } from './audioMode'
 import { createScheduler } from './scheduler'
 
 /** Lets the last tone and the recognizer finish: iOS cannot release a session that is in use. */
@@ -24,7 +23,6 @@ export function createAudioSession(): AudioSession {
       enqueueSessionChange(async () => {
         // Set first, because a failed activation may still hold the category or the service.
         isActive = true
-        if (Platform.OS === 'ios') ExpoSpeechRecognitionModule.setCategoryIOS(IOS_SESSION_CATEGORY)
         await voiceSessionModule.activate(notification)
       }),
     deactivate: () =>

@@ -4,7 +4,6 @@ import { Platform } from 'react-native'
 
 import { voiceSessionModule } from '../../../modules/voice-session'
 
-import { IOS_SESSION_CATEGORY } from './audioMode'
 import { resolveLocale } from './recognitionLocales'
 import { createRecognizer } from './recognizer'
 
@@ -14,6 +13,7 @@ jest.mock('expo-speech-recognition', () => ({
     addListener: jest.fn(),
     start: jest.fn(),
     abort: jest.fn(),
+    getAudioSessionCategoryAndOptionsIOS: jest.fn(),
     getPermissionsAsync: jest.fn(),
     getMicrophonePermissionsAsync: jest.fn(),
     requestMicrophonePermissionsAsync: jest.fn(),
@@ -59,14 +59,20 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks())
 
 describe('start', () => {
-  it('starts continuous recognition in the resolved locale and the session category', async () => {
+  it('starts continuous recognition in the resolved locale', async () => {
     expect(await startRecognizer()).toMatchObject({
       lang: 'en-US',
       requiresOnDeviceRecognition: true,
       continuous: true,
       interimResults: true,
-      iosCategory: IOS_SESSION_CATEGORY,
     })
+  })
+
+  it('keeps the category of the running audio session on iOS', async () => {
+    const category = { category: 'playAndRecord', categoryOptions: ['duckOthers'], mode: 'default' }
+    Recognition.getAudioSessionCategoryAndOptionsIOS.mockReturnValue(category)
+
+    expect(await startRecognizer()).toMatchObject({ iosCategory: category })
   })
 
   it('ends without capturing audio when the language has no on-device model', async () => {

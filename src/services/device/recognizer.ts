@@ -17,7 +17,6 @@ import type {
   SpeechRecognizer,
 } from '../audio'
 
-import { IOS_SESSION_CATEGORY } from './audioMode'
 import { listLocales, resolveLocale } from './recognitionLocales'
 
 const MIN_VOLUME = -2
@@ -119,7 +118,9 @@ export function createRecognizer(): SpeechRecognizer {
       interimResults: true,
       addsPunctuation: true,
       maxAlternatives: 1,
-      iosCategory: IOS_SESSION_CATEGORY,
+      // The library sets the category at each start, and any difference causes a route change.
+      iosCategory:
+        Platform.OS === 'ios' ? Recognition.getAudioSessionCategoryAndOptionsIOS() : undefined,
       volumeChangeEventOptions: { enabled: true, intervalMillis: VOLUME_INTERVAL_MS },
     })
   }
