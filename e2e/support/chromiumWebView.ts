@@ -8,6 +8,8 @@ import type { WebViewBackend } from '../../dev/fakes/useWebViewBackend'
 import { BRIDGE_SCRIPT, EVENT_BINDING_NAME, VISIBILITY_SCRIPT } from './documentScripts'
 import { observeNavigation, type RecordedRequest } from './navigationObserver'
 
+const CLOSE_RETRY_INTERVAL_MS = 250
+
 export interface ChromiumWebView extends WebViewBackend {
   options: WebViewOptions
   isWindowless: boolean
@@ -31,6 +33,14 @@ interface ChromiumWebViewSettings {
 /** A command can lose a race with a navigation or a closing page. A phone drops it silently. */
 function ignoreProtocolError(error: unknown): void {
   if (!String(error).includes('cdpSession.send')) throw error
+}
+
+/** Chromium drops a close request that coincides with a navigation's commit, so it is repeated. */
+async function closePage(page: Page, session: CDPSession): Promise<void> {
+  const interval = setInterval(() => {
+    session.send('Page.close').catch(ignoreProtocolError)
+  }, CLOSE_RETRY_INTERVAL_MS)
+  await page.close().finally(() => clearInterval(interval))
 }
 
 export function createChromiumWebView(
@@ -113,7 +123,8 @@ export function createChromiumWebView(
     },
     async destroy() {
       webView.isDestroyed = true
-      await (await whenOpen).page.close()
+      const { page, session } = await whenOpen
+      await closePage(page, session)
     },
   }
 
