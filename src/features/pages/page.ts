@@ -82,7 +82,8 @@ export function createPage(
   /** A login step on another site cannot be repeated, so the page starts over from the server. */
   function getReloadUrl(): string {
     const { url } = store.getState()
-    return isSameOrigin(url, serverUrl) ? url : serverUrl
+    // A URL with a fragment would only scroll the current document.
+    return isSameOrigin(url, serverUrl) ? url.replace(/#.*/, '') : serverUrl
   }
 
   function replaceWebView(host: PageState['host'], url: string): void {
