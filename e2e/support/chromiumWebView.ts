@@ -107,7 +107,6 @@ export function createChromiumWebView(
       runCommand((session) => session.send('Runtime.evaluate', { expression }))
     },
     loadUrl: (url) => runCommand((session) => session.send('Page.navigate', { url })),
-    reload: () => runCommand((session) => session.send('Page.reload')),
     goBack: () => webView.evaluateScript('history.back()'),
     async setHidden(nextIsHidden) {
       const { session } = await whenOpen

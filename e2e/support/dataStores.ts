@@ -1,5 +1,7 @@
 import type { Browser, BrowserContext } from 'playwright-core'
 
+import { createTaskQueue } from '@/lib/taskQueue'
+
 const PHONE_CONTEXT_OPTIONS = {
   viewport: { width: 390, height: 844 },
   isMobile: true,
@@ -20,6 +22,18 @@ export interface DataStores {
 
 export function createDataStores(browser: Browser): DataStores {
   const contexts = new Map<string, Promise<BrowserContext>>()
+  // Closing a context would fail a clear that is still running.
+  const enqueueTask = createTaskQueue()
+
+  async function clearDataStore(dataStoreId: string): Promise<void> {
+    const context = await contexts.get(dataStoreId)
+    if (!context) return
+    // Playwright's `setStorageState` rejects if one of the context's pages closes meanwhile.
+    const page = await context.newPage()
+    const session = await context.newCDPSession(page)
+    await session.send('Storage.clearDataForOrigin', { origin: '*', storageTypes: 'all' })
+    await Promise.all([context.clearCookies(), page.close()])
+  }
 
   async function deleteDataStore(dataStoreId: string): Promise<void> {
     const context = contexts.get(dataStoreId)
@@ -34,13 +48,11 @@ export function createDataStores(browser: Browser): DataStores {
       return context
     },
     hasDataStore: (dataStoreId) => contexts.has(dataStoreId),
-    async clearDataStore(dataStoreId) {
-      const context = await contexts.get(dataStoreId)
-      await context?.setStorageState({ cookies: [], origins: [] })
-    },
-    deleteDataStore,
-    async deleteAllDataStores() {
-      await Promise.all([...contexts.keys()].map(deleteDataStore))
-    },
+    clearDataStore: (dataStoreId) => enqueueTask(() => clearDataStore(dataStoreId)),
+    deleteDataStore: (dataStoreId) => enqueueTask(() => deleteDataStore(dataStoreId)),
+    deleteAllDataStores: () =>
+      enqueueTask(async () => {
+        await Promise.all([...contexts.keys()].map(deleteDataStore))
+      }),
   }
 }

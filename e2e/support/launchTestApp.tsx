@@ -1,7 +1,7 @@
 import path from 'node:path'
 import { runInThisContext } from 'node:vm'
 
-import { cleanup, render, screen, waitFor } from '@testing-library/react-native'
+import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native'
 import { ExpoRoot } from 'expo-router'
 import { getMockContext } from 'expo-router/testing-library'
 import type { Page } from 'playwright-core'
@@ -12,7 +12,11 @@ import type { Profile } from '@/features/profiles/profile'
 import { isLoopbackHost } from '@/lib/localHosts'
 
 import { FakeMenu } from '../../dev/fakes/FakeMenu'
-import { createRealTimeScheduler, flushPromises } from '../../dev/fakes/fakeScheduler'
+import {
+  createManualScheduler,
+  createRealTimeScheduler,
+  flushPromises,
+} from '../../dev/fakes/fakeScheduler'
 import { createFakeServices, type FakeServices } from '../../dev/fakes/fakeServices'
 import { createFakeSecretStorage, createFakeStorage } from '../../dev/fakes/fakeStorage'
 import { createFakeSystem } from '../../dev/fakes/fakeSystem'
@@ -34,13 +38,17 @@ export interface LaunchOptions {
   rendersRoutes?: boolean
   /** False is an Android WebView with only the shared data store. */
   hasSeparateDataStores?: boolean
+  /** True stops the app's clock between `advanceTime` calls, so no timeout can race the test. */
+  usesManualClock?: boolean
+  /** True lets expo-router read its first URL from the system. Otherwise it starts at `/`. */
+  readsLaunchUrl?: boolean
   /** Sets up the fakes before the app first sees them. */
   configureServices?(services: FakeServices): void
 }
 
 export interface TestApp {
   app: App
-  /** The clock is real, and `scheduler.advanceTime` skips ahead. */
+  /** By default the clock is real, and `scheduler.advanceTime` skips ahead. */
   services: FakeServices
   dataStores: DataStores
   /** Mounted and windowless web views of this launch, including destroyed ones, oldest first. */
@@ -80,7 +88,13 @@ export async function launchTestApp({
 
 async function startApp(
   device: Device,
-  { rendersRoutes = true, hasSeparateDataStores = true, configureServices }: LaunchOptions,
+  {
+    rendersRoutes = true,
+    hasSeparateDataStores = true,
+    usesManualClock = false,
+    readsLaunchUrl = false,
+    configureServices,
+  }: LaunchOptions,
 ): Promise<TestApp> {
   const { storage, secretStorage, dataStores } = device
   const requests: RecordedRequest[] = []
@@ -90,7 +104,7 @@ async function startApp(
     onRequest: (request) => requests.push(request),
   })
   const services = createFakeServices({
-    scheduler: createRealTimeScheduler(),
+    scheduler: usesManualClock ? createManualScheduler(Date.now()) : createRealTimeScheduler(),
     system: createFakeSystem(FakeMenu),
     storage,
     secretStorage,
@@ -149,7 +163,7 @@ async function startApp(
       // `renderRouter` does the same, but turns on fake timers, which would stall Playwright.
       render(
         <AppProviders app={app}>
-          <ExpoRoot context={ROUTES} location="/" />
+          <ExpoRoot context={ROUTES} location={readsLaunchUrl ? undefined : '/'} />
         </AppProviders>,
       )
     },
@@ -160,11 +174,15 @@ async function startApp(
     },
     async relaunch(options = {}) {
       await quitApp()
-      return startApp(device, { hasSeparateDataStores, ...options })
+      return startApp(device, { hasSeparateDataStores, usesManualClock, ...options })
     },
   }
 
   await app.whenLoaded
-  if (rendersRoutes) testApp.renderRoutes()
+  if (rendersRoutes) {
+    testApp.renderRoutes()
+    // Completes the first render, which loads modules and would use up a query's timeout.
+    await act(() => app.whenLoaded)
+  }
   return testApp
 }
