@@ -127,6 +127,8 @@ function observeXhr(): void {
 
       const isText = this.responseType === '' || this.responseType === 'text'
       if (!isText || !this.#recorder.hasTextListener()) return
+      // Chromium copies the whole text on the first read after each chunk. The page reads it too,
+      // and gets the same copy, so only the work on the new text is this script's own.
       const text = this.responseText.slice(this.#textLength)
       this.#textLength += text.length
       if (text) this.#recorder.addText(text)

@@ -70,6 +70,15 @@ it('ends the answer when the user opens another conversation', async () => {
   expect(await chat.waitForEvent('answerCompleted')).toMatchObject({ isStopped: true })
 })
 
+it('fails the answer when the document unloads', async () => {
+  const { chat } = await startAnswer()
+
+  // Playwright drops the messages of a document that really unloads.
+  await chat.page.evaluate(`dispatchEvent(new PageTransitionEvent('pagehide'))`)
+
+  expect(await waitForFailureReason(chat)).toBe('requestError')
+})
+
 describe('a dropped connection', () => {
   it('continues with the unseen text after the resume', async () => {
     const { chat, answer } = await startAnswer()

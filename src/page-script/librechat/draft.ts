@@ -2,7 +2,7 @@ import { observeDom, setFieldValue } from '../dom'
 
 import { findComposer } from './elements'
 
-const USER_EVENTS = ['pointerdown', 'keydown', 'beforeinput']
+const USER_EVENTS = ['pointerdown', 'keydown', 'beforeinput', 'popstate']
 
 /** The text that the user had typed when a question took over the composer. */
 export interface Draft {

@@ -25,7 +25,7 @@ export interface Session {
   isRefreshing(): boolean
   /** The listener is called whenever the status, the token or `isRefreshing` may have changed. */
   subscribe(listener: (hasNewToken: boolean) => void): () => void
-  /** An authenticated GET. Throws a `CommandError` if the session has ended. */
+  /** An authenticated GET. Throws a `CommandError` if no token can be obtained. */
   fetchRoute(route: string): Promise<Response>
 }
 
@@ -88,7 +88,7 @@ export function createSession(): Session {
   }
 
   function fetchWithToken(route: string): Promise<Response> {
-    if (status === 'signedOut') throw new CommandError('signedOut')
+    if (!accessToken) throw new CommandError(status === 'signedOut' ? 'signedOut' : 'requestFailed')
     const headers = { Authorization: `Bearer ${accessToken}` }
     return fetch(resolveRoute(route), { headers, cache: 'no-store' })
   }
