@@ -26,6 +26,7 @@ export interface ScriptedPage {
   page: Page
   webView: FakeWebView
   commands: CommandEnvelope['command'][]
+  unmountView(): void
   sendEvent(event: PageEvent): Promise<void>
   showKind(kind: PageKind, documentId?: string): Promise<void>
 }
@@ -52,7 +53,7 @@ function mountPage(page: Page, { webHost }: FakeServices): ScriptedPage {
   webView.isWindowless = false
   webView.evaluateScript = (script) =>
     runInNewContext(script, { window, top: window, location: new URL(page.serverUrl) })
-  page.attachView(webView)
+  const unmountView = page.attachView(webView)
   webView.completeLoad()
 
   async function sendEvent(event: PageEvent): Promise<void> {
@@ -64,6 +65,7 @@ function mountPage(page: Page, { webHost }: FakeServices): ScriptedPage {
     page,
     webView,
     commands,
+    unmountView,
     sendEvent,
     showKind: (kind, documentId = 'document-1') =>
       sendEvent({ type: 'pageStateChanged', kind, documentId }),

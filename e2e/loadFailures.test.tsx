@@ -77,4 +77,5 @@ it('recovers by itself after the page process is killed', async () => {
 
   await waitFor(() => expect(webViews).toHaveLength(2))
   await waitForComposer(await findPage('Home'))
+  expect(await screen.findByLabelText(/Connected/)).toBeOnTheScreen()
 })

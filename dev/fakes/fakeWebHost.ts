@@ -16,7 +16,6 @@ export interface FakeWebView extends WebViewBackend {
   evaluatedScripts: string[]
   /** The arguments of `loadUrl`, without `options.initialUrl`. */
   loadedUrls: string[]
-  reloadCount: number
   goBackCount: number
   emitEvent(event: WebViewEvent): void
   /** Sends the events of a successful load of `url`, by default the initial URL. */
@@ -95,7 +94,6 @@ function createFakeWebView(options: WebViewOptions, isWindowless: boolean): Fake
     isDestroyed: false,
     evaluatedScripts: [],
     loadedUrls: [],
-    reloadCount: 0,
     goBackCount: 0,
     emitEvent: (event) => options.onEvent(event),
     completeLoad(url = options.initialUrl) {
@@ -111,9 +109,6 @@ function createFakeWebView(options: WebViewOptions, isWindowless: boolean): Fake
     },
     loadUrl(url) {
       webView.loadedUrls.push(url)
-    },
-    reload() {
-      webView.reloadCount += 1
     },
     goBack() {
       webView.goBackCount += 1

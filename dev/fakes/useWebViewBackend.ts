@@ -36,7 +36,6 @@ export function useWebViewBackend(
     () => ({
       evaluateScript: (script) => backendRef.current?.evaluateScript(script),
       loadUrl: (url) => backendRef.current?.loadUrl(url),
-      reload: () => backendRef.current?.reload(),
       goBack: () => backendRef.current?.goBack(),
     }),
     [],

@@ -2,6 +2,8 @@ import { registerRootComponent } from 'expo'
 import { ExpoRoot } from 'expo-router'
 import type { ReactElement } from 'react'
 
+import '../phoneControls.css'
+
 import { emulateFontScale } from './emulateFontScale'
 
 function Gallery(): ReactElement {

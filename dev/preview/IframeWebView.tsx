@@ -20,7 +20,6 @@ function createIframeBackend(
   const { hostname } = new URL(trustedOrigin)
   const proxyOrigin = new URL(createProxyUrl(trustedOrigin, dataStoreId) ?? trustedOrigin).origin
   const iframe = document.createElement('iframe')
-  let currentUrl = initialUrl
 
   /** The app's scripts check the origin, which is the proxy's in here. */
   function adaptScript(source: string): string {
@@ -45,7 +44,6 @@ function createIframeBackend(
       onEvent({ ...message, senderUrl: restoreUrl(message.senderUrl, hostname) })
     } else if ('url' in message) {
       const url = restoreUrl(message.url, hostname)
-      if (message.type === 'urlChanged') currentUrl = url
       onEvent({ ...message, url })
     }
   }
@@ -60,7 +58,6 @@ function createIframeBackend(
   return {
     evaluateScript,
     loadUrl,
-    reload: () => loadUrl(currentUrl),
     goBack: () => evaluateScript('history.back()'),
     destroy() {
       removeEventListener('message', handleMessage)

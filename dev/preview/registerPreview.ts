@@ -1,6 +1,7 @@
 import { registerApp } from '@/registerApp'
 
 import { PREVIEW_ORIGIN } from '../addresses'
+import '../phoneControls.css'
 
 import { connectPanel } from './connectPanel'
 import { createPreviewServices } from './createPreviewServices'

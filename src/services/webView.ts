@@ -49,7 +49,6 @@ export interface WebViewHandle {
   /** Runs in the top frame, also while the screen is locked. */
   evaluateScript(script: string): void
   loadUrl(url: string): void
-  reload(): void
   goBack(): void
 }
 

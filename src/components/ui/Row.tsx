@@ -65,7 +65,7 @@ export function Row({
           <Text
             variant="secondary"
             tone="secondary"
-            numberOfLines={isLargeText ? undefined : 1}
+            numberOfLines={isLargeText ? undefined : 2}
             style={!isLargeText && styles.inlineValue}
           >
             {value}

@@ -1,9 +1,7 @@
 import { type NativeStackHeaderItem, Stack } from 'expo-router'
 import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
-import { Platform, StyleSheet, View } from 'react-native'
 
-import { SPACING } from '@/theme/tokens'
 import { useColors } from '@/theme/useColors'
 
 import { IconButton } from './IconButton'
@@ -31,16 +29,11 @@ export function ScreenHeader({ title, onClose, action }: ScreenHeaderProps): Rea
     <Stack.Screen
       options={{
         title,
-        headerLeft: closeButton && (() => <View style={styles.item}>{closeButton}</View>),
-        headerRight: action && (() => <View style={styles.item}>{action}</View>),
+        headerLeft: closeButton && (() => closeButton),
+        headerRight: action && (() => action),
         unstable_headerLeftItems: closeButton && (() => createHeaderItems(closeButton)),
         unstable_headerRightItems: action && (() => createHeaderItems(action)),
       }}
     />
   )
 }
-
-const styles = StyleSheet.create({
-  // The native headers inset their items themselves.
-  item: { marginHorizontal: Platform.select({ native: 0, default: SPACING.md }) },
-})

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Switch as NativeSwitch } from 'react-native'
+import { Platform, Switch as NativeSwitch } from 'react-native'
 
 import { useColors } from '@/theme/useColors'
 
@@ -12,14 +12,19 @@ export interface SwitchProps {
 
 export function Switch({ label, value, isDisabled, onValueChange }: SwitchProps): ReactElement {
   const colors = useColors()
+  // Android's thumb is wider than its track, so it has to stand out from the surface too.
+  const activeColors =
+    Platform.OS === 'android'
+      ? { thumb: colors.primary, track: colors.tertiary }
+      : { thumb: colors.inverse, track: colors.primary }
   return (
     <NativeSwitch
-      aria-label={label}
+      accessibilityLabel={label}
       disabled={isDisabled}
       ios_backgroundColor={colors.track}
       onValueChange={onValueChange}
-      thumbColor={value ? colors.inverse : '#ffffff'}
-      trackColor={{ false: colors.track, true: colors.primary }}
+      thumbColor={value ? activeColors.thumb : '#ffffff'}
+      trackColor={{ false: colors.track, true: activeColors.track }}
       value={value}
     />
   )

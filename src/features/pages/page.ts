@@ -32,9 +32,10 @@ export interface Page {
   connection: PageConnection
   /** The options for the web view of the current `webViewVersion`. */
   getWebViewOptions(): WebViewOptions
-  /** The `ref` of the mounted web view. */
-  attachView(view: WebViewHandle | null): void
-  hasView(): boolean
+  /** The `ref` of the mounted web view. Returns the function that detaches it. */
+  attachView(view: WebViewHandle | null): () => void
+  /** Android creates no native view for a mounted one while the app is in the background. */
+  hasRunningView(): boolean
   setHost(host: PageState['host']): void
   /** Keeps the last page if the server does not answer. */
   reloadPage(): Promise<void>
@@ -63,6 +64,7 @@ export function createPage(
   const linkSource = { serverUrl, dataStoreId }
   let view: WebViewHandle | null = null
   let windowlessView: WindowlessWebView | null = null
+  let hasReceivedEvent = false
   let lastRestartAtMs = -Infinity
 
   function getWebView(): WindowlessWebView | WebViewHandle | null {
@@ -89,6 +91,7 @@ export function createPage(
   function replaceWebView(host: PageState['host'], url: string): void {
     windowlessView?.destroy()
     windowlessView = null
+    hasReceivedEvent = false
     channel.forgetDocument()
     store.setState(({ webViewVersion, isSigningIn }) => ({
       ...createPageState(url),
@@ -104,6 +107,7 @@ export function createPage(
   }
 
   function handleWebViewEvent(event: WebViewEvent): void {
+    hasReceivedEvent = true
     if (event.type === 'messageReceived') {
       channel.receiveMessage(event.senderUrl, event.data)
     } else if (event.type === 'windowRequested') {
@@ -179,9 +183,13 @@ export function createPage(
     getWebViewOptions,
     attachView(nextView) {
       view = nextView
-      if (!view) onViewDetached()
+      return () => {
+        if (view !== nextView) return
+        view = null
+        onViewDetached()
+      }
     },
-    hasView: () => view !== null,
+    hasRunningView: () => view !== null && hasReceivedEvent,
     setHost(host) {
       if (host !== store.getState().host) replaceWebView(host, serverUrl)
     },

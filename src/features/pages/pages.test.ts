@@ -48,10 +48,20 @@ it('uses the mounted web view for a car session', async () => {
 
 it('moves a car session to a windowless web view when the window closes', async () => {
   const { app, ids } = await launchWithProfiles(1)
-  const { page } = app.mountPage(ids[0])
+  const { page, unmountView } = app.mountPage(ids[0])
   app.pages.acquirePage(ids[0], { allowsWindowless: true })
 
-  page.attachView(null)
+  unmountView()
+
+  expect(page.store.getState().host).toBe('windowless')
+})
+
+it('uses a windowless web view for a car session while the mounted one has not started', async () => {
+  const { app, ids } = await launchWithProfiles(1)
+  const page = app.getPage(ids[0])
+  page.attachView({ evaluateScript: jest.fn(), loadUrl: jest.fn(), goBack: jest.fn() })
+
+  app.pages.acquirePage(ids[0], { allowsWindowless: true })
 
   expect(page.store.getState().host).toBe('windowless')
 })

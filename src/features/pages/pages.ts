@@ -126,7 +126,8 @@ export function createPages({ services, records, toasts, profiles }: PagesDepend
       const allowsWindowless = [...leases].some(
         (lease) => lease.profileId === page.profileId && lease.allowsWindowless,
       )
-      page.setHost(allowsWindowless && !page.hasView() ? 'windowless' : 'view')
+      const isWindowless = page.store.getState().host === 'windowless' || !page.hasRunningView()
+      page.setHost(allowsWindowless && isWindowless ? 'windowless' : 'view')
     }
   }
 

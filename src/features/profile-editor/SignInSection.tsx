@@ -20,7 +20,7 @@ export interface SignInSectionProps {
 }
 
 function getFootnoteText({ autoLogin, login }: ProfileDraft): string {
-  if (!autoLogin) return 'Earshot can sign you in again whenever your session ends.'
+  if (!autoLogin) return 'Signs you in again whenever your session ends.'
   const storageText =
     'Your login stays in this phone’s secure storage and goes only to this server.'
   return login ? `${storageText} Without a 2FA secret, you type the code yourself.` : storageText

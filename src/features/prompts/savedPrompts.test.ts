@@ -40,6 +40,14 @@ it('has the cache after a relaunch', async () => {
   expect(getCache(await createTestVoiceApp(app.services))).toEqual(getCache())
 })
 
+it('leaves out a prompt that would exceed the cache limit', async () => {
+  setServerPrompts([{ ...BRIEFING, text: 'a'.repeat(500_000) }, WEATHER])
+
+  await showPage('chat')
+
+  expect(getCache().prompts).toEqual([WEATHER])
+})
+
 it('concatenates the chunks of a list', async () => {
   setServerPrompts([BRIEFING], [WEATHER])
 

@@ -13,6 +13,9 @@ import type { Unsubscribe } from '@/services/system'
 
 const KEY_PREFIX = 'prompts/'
 
+// Android cannot read a stored value above 2 MB, and a character takes up to three bytes.
+const MAX_CACHED_CHARACTER_COUNT = 500_000
+
 const promptCacheSchema = z.object({
   profileId: z.string(),
   /** The cache describes the account in this data store, and no other. */
@@ -158,10 +161,17 @@ export function createSavedPrompts({
 async function readPromptList(connection: PageConnection): Promise<Omit<PromptList, 'fetchedAt'>> {
   const prompts: PromptCache['prompts'] = []
   let userName = ''
+  let characterCount = 0
   const unsubscribe = connection.subscribe((event) => {
     if (event.type !== 'promptsListed') return
     userName = event.userName
-    prompts.push(...event.prompts.filter(({ text }) => text.trim() !== ''))
+    for (const prompt of event.prompts) {
+      const length = JSON.stringify(prompt).length
+      if (prompt.text.trim() === '' || characterCount + length > MAX_CACHED_CHARACTER_COUNT)
+        continue
+      characterCount += length
+      prompts.push(prompt)
+    }
   })
   await connection.sendCommand({ type: 'listPrompts' }).finally(unsubscribe)
   return { userName, prompts }

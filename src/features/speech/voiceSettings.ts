@@ -7,6 +7,7 @@ import { createPersistedStore } from '@/lib/persistedStore'
 import type { RecordStorage } from '@/lib/recordStorage'
 import { createRequiredContext } from '@/lib/requiredContext'
 import { createTaskQueue } from '@/lib/taskQueue'
+import { getOrigin, isSameOrigin } from '@/lib/urls'
 import type { SpeechProviderConfig } from '@/services/audio'
 import type { Services } from '@/services/services'
 import type { SecretStorage } from '@/services/storage'
@@ -95,10 +96,6 @@ const DEFAULT_SETTINGS: VoiceSettingsState = {
   unusedKeyRefs: [],
 }
 
-function getOrigin(url: string): string {
-  return new URL(url).origin
-}
-
 export function createVoiceSettings({
   services: { system },
   records,
@@ -107,7 +104,7 @@ export function createVoiceSettings({
   const format = { version: 1, schema: voiceSettingsSchema }
   const { store, loadState, updateState } = createPersistedStore(
     records,
-    'voice-settings',
+    'voiceSettings',
     format,
     DEFAULT_SETTINGS,
   )
@@ -115,7 +112,7 @@ export function createVoiceSettings({
 
   function hasKeyForUrl(baseUrl: string): boolean {
     const { provider } = store.getState()
-    return provider !== null && getOrigin(provider.baseUrl) === getOrigin(baseUrl)
+    return provider !== null && isSameOrigin(provider.baseUrl, baseUrl)
   }
 
   async function readApiKey(baseUrl: string): Promise<string | null> {

@@ -1,4 +1,4 @@
-import { type ReactElement, useImperativeHandle, useRef, useState } from 'react'
+import { type ReactElement, type RefObject, useImperativeHandle, useRef, useState } from 'react'
 import { Alert, findNodeHandle, Platform, StyleSheet, View } from 'react-native'
 import { WebView, type WebViewProps as LibraryProps } from 'react-native-webview'
 
@@ -49,6 +49,15 @@ function reportDownloadFailure(error: unknown): void {
   Alert.alert('Download failed', 'Check your connection and try again.')
 }
 
+// The library's own commands queue on Android while the Activity is paused; the module's do not.
+function runCommand(
+  containerRef: RefObject<View | null>,
+  command: (webViewId: number) => Promise<void>,
+): void {
+  const webViewId = findNodeHandle(containerRef.current)
+  if (webViewId) command(webViewId).catch(logError)
+}
+
 export function DeviceWebView({ ref, ...options }: WebViewProps): ReactElement {
   const { dataStoreId, initialUrl, trustedOrigin, script, shouldLoadUrl, onEvent } = options
   const backgroundStyle = { backgroundColor: useColors().surface }
@@ -57,24 +66,17 @@ export function DeviceWebView({ ref, ...options }: WebViewProps): ReactElement {
   const [source] = useState({ uri: initialUrl })
   const [loadTracker] = useState(createLoadTracker)
 
-  // The library's own commands queue on Android while the Activity is paused; the module's do not.
-  function runCommand(command: (webViewId: number) => Promise<void>): void {
-    const webViewId = findNodeHandle(containerRef.current)
-    if (webViewId) command(webViewId).catch(logError)
-  }
-
-  useImperativeHandle(ref, () => ({
-    evaluateScript: (code) => runCommand((id) => getWebHostModule().evaluateScript(id, code)),
-    loadUrl: (url) => runCommand((id) => getWebHostModule().loadUrl(id, url)),
-    reload: () =>
-      runCommand((id) =>
-        // After a failed first load there is no document to reload.
-        loadTracker.hasDocument()
-          ? getWebHostModule().reload(id)
-          : getWebHostModule().loadUrl(id, source.uri),
-      ),
-    goBack: () => webViewRef.current?.goBack(),
-  }))
+  // A new handle would detach and attach the view, and could move a car session off it.
+  useImperativeHandle(
+    ref,
+    () => ({
+      evaluateScript: (code) =>
+        runCommand(containerRef, (id) => getWebHostModule().evaluateScript(id, code)),
+      loadUrl: (url) => runCommand(containerRef, (id) => getWebHostModule().loadUrl(id, url)),
+      goBack: () => webViewRef.current?.goBack(),
+    }),
+    [],
+  )
 
   return (
     <View ref={containerRef} collapsable={false} style={styles.container}>
@@ -114,7 +116,7 @@ export function DeviceWebView({ ref, ...options }: WebViewProps): ReactElement {
         }
         // Android passes downloads to the system's download manager instead.
         onFileDownload={({ nativeEvent: { downloadUrl } }) =>
-          runCommand((id) =>
+          runCommand(containerRef, (id) =>
             getWebHostModule().shareDownload(id, downloadUrl).catch(reportDownloadFailure),
           )
         }

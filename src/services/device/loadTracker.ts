@@ -1,5 +1,7 @@
 import { Platform } from 'react-native'
 
+import { getOrigin } from '@/lib/urls'
+
 import type { NavigationCallback } from '../../../modules/web-host'
 import type { LoadFailureReason, WebViewEvent } from '../webView'
 
@@ -13,11 +15,6 @@ export interface LoadTracker {
   isLoading(): boolean
   /** True between the start of a load and its response, which is when redirects occur. */
   isProvisional(): boolean
-  hasDocument(): boolean
-}
-
-function getOrigin(url: string): string | null {
-  return URL.canParse(url) ? new URL(url).origin : null
 }
 
 function isSameResource(url: string, otherUrl: string | null): boolean {
@@ -129,6 +126,5 @@ export function createLoadTracker(): LoadTracker {
     translateCallback,
     isLoading: () => phase !== 'idle',
     isProvisional: () => phase === 'provisional',
-    hasDocument: () => displayedUrl !== null,
   }
 }

@@ -1,7 +1,7 @@
 import { getRandomBytes, randomUUID } from 'expo-crypto'
 import { impactAsync, selectionAsync } from 'expo-haptics'
 import { openSettings, openURL } from 'expo-linking'
-import { Alert, AppState, Share } from 'react-native'
+import { Alert, AppState, Platform, Settings, Share } from 'react-native'
 
 import { logError } from '@/lib/logError'
 
@@ -17,6 +17,13 @@ function createId(): string {
   return Array.from(getRandomBytes(ID_LENGTH), (byte) =>
     ID_ALPHABET.charAt(byte % ID_ALPHABET.length),
   ).join('')
+}
+
+function getLanguage(): string {
+  // On iOS, `Intl` reports the app's own language, which is English on every phone.
+  if (Platform.OS === 'ios') return (Settings.get('AppleLanguages') as [string])[0]
+  // Regional preferences add an extension, as in `en-US-u-fw-mon`, that speech engines reject.
+  return new Intl.DateTimeFormat().resolvedOptions().locale.replace(/-u-.*/, '')
 }
 
 // iOS is `inactive` under its own prompts, such as Face ID, while the app is still on screen.
@@ -46,8 +53,7 @@ export function createSystem(): System {
   return {
     createId,
     createUuid: randomUUID,
-    // Regional preferences add an extension, as in `en-US-u-rg-dezzzz`, that speech engines reject.
-    getLanguage: () => new Intl.DateTimeFormat().resolvedOptions().locale.replace(/-u-.*/, ''),
+    getLanguage,
     isForeground,
     subscribeForeground(listener) {
       const subscription = AppState.addEventListener('change', (state) => {
