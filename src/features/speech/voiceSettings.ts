@@ -41,7 +41,13 @@ const voiceSettingsSchema = z.object({
   unusedKeyRefs: z.array(z.string()),
 })
 
-const storedKeySchema = z.object({ origin: z.string(), apiKey: z.string() })
+const KEY_FORMAT_VERSION = 1
+
+const storedKeySchema = z.object({
+  version: z.literal(KEY_FORMAT_VERSION),
+  origin: z.string(),
+  apiKey: z.string(),
+})
 
 type VoiceSettingsState = z.infer<typeof voiceSettingsSchema>
 
@@ -126,7 +132,7 @@ export function createVoiceSettings({
   async function writeApiKey(baseUrl: string, apiKey: string): Promise<string> {
     const keyRef = `speech-key.${system.createId()}`
     await updateState(({ unusedKeyRefs }) => ({ unusedKeyRefs: [...unusedKeyRefs, keyRef] }))
-    const text = JSON.stringify({ origin: getOrigin(baseUrl), apiKey })
+    const text = JSON.stringify({ version: KEY_FORMAT_VERSION, origin: getOrigin(baseUrl), apiKey })
     // A conversation reads the key while the screen is locked.
     await secrets.writeSecret(keyRef, text, 'afterFirstUnlock')
     return keyRef
