@@ -14,6 +14,7 @@ import { createVoiceSettings, type VoiceSettings } from '@/features/speech/voice
 import { createMicrophoneAccess, type MicrophoneAccess } from '@/features/voice/microphoneAccess'
 import { createVoiceSession, type VoiceSession } from '@/features/voice/voiceSession'
 import { createEmitter, type Emitter } from '@/lib/emitter'
+import { logError } from '@/lib/logError'
 import { createRecordStorage, type RecordProblem } from '@/lib/recordStorage'
 import { createSecretVault } from '@/lib/secretVault'
 import { createToasts, type Toasts } from '@/lib/toasts'
@@ -130,6 +131,7 @@ export function createApp(services: Services): App {
     voiceSession,
     license,
     demo: createDemo(profiles, services.config.demoUrl),
-    whenLoaded: startApp(),
+    // A rejection would leave the splash screen up.
+    whenLoaded: startApp().catch(logError),
   }
 }
