@@ -122,6 +122,18 @@ describe('when it starts', () => {
     expect(countLogins()).toBe(1)
   })
 
+  it('forgets a tap on a plain-http address when the user leaves the app', async () => {
+    const { app, requestLogin, showKind, countLogins } = await setUpProfile({ url: LAN_URL })
+    await showKind('totp')
+    await requestLogin()
+    app.services.system.setForeground(false)
+    app.services.system.setForeground(true)
+
+    await showKind('login', 'document-2')
+
+    expect(countLogins()).toBe(0)
+  })
+
   it('does not submit a login that was saved for another origin', async () => {
     const { app, profile } = await setUpProfile()
     const movedProfile = await app.profiles.updateProfile(profile.id, {

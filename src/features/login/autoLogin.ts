@@ -173,7 +173,11 @@ export function createAutoLogin({
       () => cancelPauseTimer?.(),
       page.store.subscribe(startLoginIfDue),
       profiles.store.subscribe(startLoginIfDue),
-      system.subscribeForeground(startLoginIfDue),
+      system.subscribeForeground((isForeground) => {
+        // The phone may be on another network when the user returns.
+        if (!isForeground) confirmedPages.delete(page)
+        startLoginIfDue()
+      }),
       loginStatuses.store.subscribe(schedulePauseEnd),
       loginStatuses.store.subscribe(startLoginIfDue),
       page.connection.subscribe((event) => {
