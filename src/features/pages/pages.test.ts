@@ -115,6 +115,25 @@ describe('without separate data stores', () => {
     expect(app.getPage(ids[0]).store.getState().host).toBe('view')
   })
 
+  it("keeps the active profile's login when a car session starts on another profile", async () => {
+    const { app, ids } = await launchWithSharedStore(2)
+    app.services.webHost.sharedDataStoreClearCount = 0
+
+    app.voiceSession.startSession({ profileId: ids[0], source: 'car' })
+    await flushPromises()
+
+    expect(app.services.webHost.sharedDataStoreClearCount).toBe(0)
+  })
+
+  it('reports another profile as signed out to a car session', async () => {
+    const { app, ids } = await launchWithSharedStore(2)
+
+    app.voiceSession.startSession({ profileId: ids[0], source: 'car' })
+    await flushPromises()
+
+    expect(app.voiceSession.store.getState().errorReason).toBe('signedOut')
+  })
+
   it('clears the store when the last profile is deleted', async () => {
     const { app, ids } = await launchWithSharedStore(1)
     app.services.webHost.sharedDataStoreClearCount = 0

@@ -17,6 +17,7 @@ import type { AcquirePage } from './pageConnection'
 import { getAvailability } from './pageState'
 import { watchCookies, watchReachability, watchZoom } from './pageWatchers'
 import { createSharedDataStore } from './sharedDataStore'
+import { SIGNED_OUT_LEASE } from './signedOutLease'
 
 const MAX_OPEN_PAGE_COUNT = 3
 
@@ -150,6 +151,11 @@ export function createPages({ services, records, toasts, profiles }: PagesDepend
   }
 
   const acquirePage: AcquirePage = (profileId, { allowsWindowless }) => {
+    // The shared store holds the open profile's login. Clearing it would sign a driver out of both.
+    if (sharedDataStore && allowsWindowless && !openPagesByProfileId.has(profileId)) {
+      return SIGNED_OUT_LEASE
+    }
+
     const lease = { profileId, allowsWindowless }
     leases.add(lease)
     updatePages()
