@@ -120,8 +120,9 @@ describe('iOS callbacks', () => {
   it.each([
     [-999, 'NSURLErrorDomain'],
     [102, 'WebKitErrorDomain'],
-  ])('does not report cancellation %d as a failure', (code, errorName) => {
-    expect(getEventTypes('started', createIosFailure(code, errorName))).toEqual(['loadStarted'])
+  ])('completes the progress of cancellation %d and reports no failure', (code, errorName) => {
+    const eventTypes = getEventTypes('started', createIosFailure(code, errorName))
+    expect(eventTypes).toEqual(['loadStarted', 'loadProgressed'])
   })
 })
 

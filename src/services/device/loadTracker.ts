@@ -77,8 +77,10 @@ export function createLoadTracker(): LoadTracker {
     const isProvisional = callback.kind === 'provisionalFailed'
     if (isCancellation(callback)) {
       // A cancelled document can report its end after its successor has started.
-      if (isProvisional && phase === 'provisional') phase = 'idle'
-      return []
+      if (!isProvisional || phase !== 'provisional') return []
+      phase = 'idle'
+      // WebKit's own final progress arrives after this, when it is no longer passed on.
+      return [{ type: 'loadProgressed', progress: 1 }]
     }
     // Android follows an HTTP error that has no body with a network error.
     if (phase === 'idle' && !isProvisional) return []
