@@ -31,7 +31,7 @@ interface MicrophoneAccessDependencies {
 const CONSENT_REQUEST: ConfirmationRequest = {
   title: 'Use online speech recognition?',
   message:
-    'Your phone can’t recognize this language on its own. If you allow it, what you say goes to ' +
+    'Your phone can’t recognise this language on its own. If you allow it, what you say goes to ' +
     'your phone’s speech service, such as Apple’s or Google’s. You can change this in Settings.',
   confirmLabel: 'Allow',
   cancelLabel: 'Not now',

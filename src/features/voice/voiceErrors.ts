@@ -26,7 +26,7 @@ export const VOICE_ERRORS = {
     phraseKey: null,
   },
   languageUnsupported: {
-    title: 'Your phone can’t recognize this language',
+    title: 'Your phone can’t recognise this language',
     nextStep: 'Choose another voice language in Settings.',
     canRetry: false,
     phraseKey: 'recognitionFailed',
