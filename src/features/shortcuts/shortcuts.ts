@@ -64,8 +64,9 @@ export function startShortcuts({
       })
       return
     }
-    profiles.activateProfile(profile.id)
+    // `startSession` activates the profile itself, so that a running session reports no switch.
     if (link.startsVoice) voiceSession.startSession({ profileId: profile.id, source: 'phone' })
+    else profiles.activateProfile(profile.id)
   }
 
   profiles.store.subscribe(publishProfiles)
