@@ -191,7 +191,9 @@ export function createPage(
     },
     hasRunningView: () => view !== null && hasReceivedEvent,
     setHost(host) {
-      if (host !== store.getState().host) replaceWebView(host, serverUrl)
+      if (host === store.getState().host) return
+      // The phone opens on the car's conversation, where a tool may be waiting for approval.
+      replaceWebView(host, host === 'view' ? getReloadUrl() : serverUrl)
     },
     reloadPage,
     loadServerUrl: () => loadUrl(serverUrl),
