@@ -13,6 +13,9 @@ import { IconButton } from './IconButton'
 import { Text, type Tone } from './Text'
 import { useAnnouncement } from './useAnnouncement'
 
+// Beside a button, a longer message would be a narrow column, so the button moves below it.
+const MAX_INLINE_MESSAGE_LENGTH = 90
+
 export interface BannerProps {
   icon: LucideIcon
   tone: Tone
@@ -33,11 +36,12 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactElement {
   const colors = useColors()
+  const isLongMessage = message.length > MAX_INLINE_MESSAGE_LENGTH
   useAnnouncement(`${title}. ${message}`)
   return (
     <EnterTransition offsetY={-8} role="alert">
       <Card style={styles.banner}>
-        <View style={styles.content}>
+        <View style={[styles.content, action && isLongMessage && styles.wideContent]}>
           <Icon color={colors[tone]} size={20} />
           <View style={styles.texts}>
             <Text variant="smallLabel" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
@@ -77,6 +81,7 @@ const styles = StyleSheet.create({
     gap: 12,
     minHeight: 44,
   },
+  wideContent: { flexBasis: 420, flexShrink: 1 },
   texts: { flex: 1 },
   actions: { flexDirection: 'row', flexShrink: 1 },
 })

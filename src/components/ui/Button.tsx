@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,
   },
-  large: { borderRadius: RADIUS.md, minHeight: 52, paddingVertical: SPACING.sm },
+  large: { borderRadius: RADIUS.md, minHeight: 52, minWidth: 140, paddingVertical: SPACING.sm },
   compact: { borderRadius: RADIUS.full, minHeight: TOUCH_TARGET, minWidth: 72 },
   label: { flexShrink: 1, textAlign: 'center' },
 })

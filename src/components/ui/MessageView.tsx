@@ -2,13 +2,14 @@ import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
-import { getTint, SPACING } from '@/theme/tokens'
+import { getTint, MAX_CHROME_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from '@/theme/tokens'
 import { useColors } from '@/theme/useColors'
 
 import { Button, type ButtonAction } from './Button'
 import { IconTile } from './IconTile'
 import { Text, type Tone } from './Text'
 import { useAnnouncement } from './useAnnouncement'
+import { useIsShortWindow } from './useIsShortWindow'
 
 export interface Message {
   icon: LucideIcon
@@ -34,21 +35,28 @@ export function MessageView({
   isBusy,
 }: MessageViewProps): ReactElement {
   const color = useColors()[tone]
+  const isShortWindow = useIsShortWindow()
   useAnnouncement(title)
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <IconTile backgroundColor={getTint(color)} size={48}>
-        <Icon color={color} size={24} />
-      </IconTile>
-      <View style={styles.group}>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        <Text tone="secondary">{message}</Text>
-      </View>
-      <View style={styles.group}>
-        {primaryAction && <Button {...primaryAction} isBusy={isBusy} />}
-        {secondaryAction && <Button {...secondaryAction} variant="secondary" />}
+    <ScrollView contentContainerStyle={[styles.content, isShortWindow && styles.wideContent]}>
+      <View style={[styles.column, isShortWindow && styles.row]}>
+        <IconTile backgroundColor={getTint(color)} size={48}>
+          <Icon color={color} size={24} />
+        </IconTile>
+        <View style={[styles.column, isShortWindow && styles.fill]}>
+          <View style={styles.group}>
+            <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+              {title}
+            </Text>
+            <Text tone="secondary">{message}</Text>
+          </View>
+          {primaryAction && (
+            <View style={[styles.group, isShortWindow && styles.actionRow]}>
+              <Button {...primaryAction} isBusy={isBusy} />
+              {secondaryAction && <Button {...secondaryAction} variant="secondary" />}
+            </View>
+          )}
+        </View>
       </View>
     </ScrollView>
   )
@@ -58,11 +66,15 @@ const styles = StyleSheet.create({
   content: {
     alignSelf: 'center',
     flexGrow: 1,
-    gap: SPACING.lg,
     justifyContent: 'center',
     maxWidth: 440,
     padding: SPACING.lg,
     width: '100%',
   },
+  wideContent: { maxWidth: MAX_CONTENT_WIDTH + 2 * SPACING.lg },
+  column: { gap: SPACING.lg },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
   group: { gap: SPACING.sm },
+  actionRow: { flexDirection: 'row', flexWrap: 'wrap' },
 })

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Platform, Switch as NativeSwitch } from 'react-native'
+import { Platform, StyleSheet, Switch as NativeSwitch } from 'react-native'
 
 import { useColors } from '@/theme/useColors'
 
@@ -23,9 +23,15 @@ export function Switch({ label, value, isDisabled, onValueChange }: SwitchProps)
       disabled={isDisabled}
       ios_backgroundColor={colors.track}
       onValueChange={onValueChange}
+      style={styles.switch}
       thumbColor={value ? activeColors.thumb : '#ffffff'}
       trackColor={{ false: colors.track, true: activeColors.track }}
       value={value}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  // On iOS the default is `flex-start`, which overrides a row's `alignItems`.
+  switch: { alignSelf: 'center' },
+})

@@ -32,6 +32,7 @@ export function ToastView({
         style={[styles.toast, { backgroundColor: colors.primary }]}
       >
         <Pressable
+          role="button"
           accessibilityHint="Dismisses this message"
           onPress={onDismiss}
           style={styles.message}

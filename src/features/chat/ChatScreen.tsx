@@ -17,6 +17,7 @@ import { useServices } from '@/services/services'
 
 import { ChatView } from './ChatView'
 import { PageStack } from './PageStack'
+import { isPageBlocked } from './pageStatus'
 import { ProfileBar } from './ProfileBar'
 import { useBackNavigation } from './useBackNavigation'
 
@@ -91,7 +92,12 @@ export function ChatScreen({ profile }: { profile: Profile }): ReactElement {
           />
         </>
       }
-      overlay={<VoiceOverlay activeProfile={profile} isKeyboardVisible={keyboardInset > 0} />}
+      overlay={
+        <VoiceOverlay
+          activeProfile={profile}
+          isMicrophoneHidden={keyboardInset > 0 || isPageBlocked(pageState)}
+        />
+      }
     />
   )
 }

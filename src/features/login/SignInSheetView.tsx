@@ -10,7 +10,7 @@ import { getFailureMessage } from '@/features/pages/failureMessages'
 import { LoadProgressBar } from '@/features/pages/LoadProgressBar'
 import type { LoadState } from '@/features/pages/loadState'
 import { getHost } from '@/lib/urls'
-import { SPACING } from '@/theme/tokens'
+import { RADIUS, SPACING } from '@/theme/tokens'
 import { useColors } from '@/theme/useColors'
 
 export const PASSKEY_HINT = 'Passkeys don’t work inside Earshot. Choose a password or a code.'
@@ -30,16 +30,17 @@ export function SignInSheetView({
   children,
 }: SignInSheetViewProps): ReactElement {
   const colors = useColors()
-  const { bottom } = useSafeAreaInsets()
+  const { bottom, left, right } = useSafeAreaInsets()
   const keyboardInset = useKeyboardInset()
   const { url, progress, hasContent, failure } = state
   const isBlocked = failure !== null && failure.reason !== 'httpError'
-  const retryAction = { label: 'Try again', onPress: onRetry }
+  const retryAction = { label: 'Retry', onPress: onRetry }
   const closeAction = { label: 'Back to the chat', onPress: onClose }
+  const paddingBottom = keyboardInset || Math.max(bottom, SPACING.sm)
   const canRetry = failure?.reason !== 'webViewRefused'
 
   return (
-    <View style={[styles.sheet, { paddingBottom: keyboardInset || Math.max(bottom, SPACING.sm) }]}>
+    <View style={[styles.sheet, { paddingBottom, paddingLeft: left, paddingRight: right }]}>
       <ScreenHeader title={getHost(url)} onClose={onClose} />
       <View style={[styles.page, { backgroundColor: colors.surface }]}>
         {children}
@@ -67,6 +68,6 @@ export function SignInSheetView({
 
 const styles = StyleSheet.create({
   sheet: { flex: 1, gap: SPACING.sm },
-  page: { flex: 1 },
+  page: { borderCurve: 'continuous', borderRadius: RADIUS.md, flex: 1, overflow: 'hidden' },
   cover: { ...StyleSheet.absoluteFill, justifyContent: 'center' },
 })

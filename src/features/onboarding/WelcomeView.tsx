@@ -11,6 +11,7 @@ import { CellWaveform } from '@/components/ui/CellWaveform'
 import { IconTile } from '@/components/ui/IconTile'
 import { Text } from '@/components/ui/Text'
 import { useIsLargeText } from '@/components/ui/useIsLargeText'
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow'
 import { MAX_CHROME_FONT_SCALE, SPACING } from '@/theme/tokens'
 import { useColors } from '@/theme/useColors'
 
@@ -37,7 +38,8 @@ export function WelcomeView({ onAddServer, onTryDemo }: WelcomeViewProps): React
   const { top, bottom } = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
   const isLargeText = useIsLargeText()
-  const isTwoColumns = width > height && height < 600
+  const isTwoColumns = useIsShortWindow()
+  const isTablet = Math.min(width, height) >= 600
   const hasIllustration = height >= 640 && !isLargeText
 
   return (
@@ -49,7 +51,13 @@ export function WelcomeView({ onAddServer, onTryDemo }: WelcomeViewProps): React
           { paddingBottom: Math.max(bottom, SPACING.md) },
         ]}
       >
-        <View style={[styles.introduction, isTwoColumns && styles.column]}>
+        <View
+          style={[
+            styles.introduction,
+            isTwoColumns && styles.column,
+            isTablet && styles.tabletIntroduction,
+          ]}
+        >
           <View style={styles.brand}>
             <AppMark size={32} />
             <Text variant="heading">Earshot</Text>
@@ -99,7 +107,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     flexGrow: 1,
     gap: SPACING.lg,
-    justifyContent: 'space-between',
+    justifyContent: 'center',
     maxWidth: 468,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
@@ -108,6 +116,7 @@ const styles = StyleSheet.create({
   twoColumnContent: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xl, maxWidth: 740 },
   column: { flex: 1 },
   introduction: { flexGrow: 1, gap: SPACING.lg, justifyContent: 'center' },
+  tabletIntroduction: { flexGrow: 0, paddingBottom: SPACING.lg },
   brand: { alignItems: 'center', flexDirection: 'row', gap: 10 },
   highlights: { gap: SPACING.md },
   highlight: { flexDirection: 'row', gap: 14 },

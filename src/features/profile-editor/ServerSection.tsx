@@ -36,7 +36,9 @@ const CHECK_FOOTNOTES: Record<ServerCheckState['status'], FootnoteProps> = {
 }
 
 const HINT_FOOTNOTE = { text: 'The address you open LibreChat at in your browser.' }
-const DEMO_FOOTNOTE = { text: 'A public demo run by a third party, with its own sign-up.' }
+const DEMO_FOOTNOTE = {
+  text: 'A third party runs this public demo, so its address can’t be changed.',
+}
 
 export interface ServerSectionProps {
   draft: ProfileDraft

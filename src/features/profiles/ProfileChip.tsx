@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   active: {
     gap: SPACING.sm,
     height: TOUCH_TARGET,
-    maxWidth: 200,
+    maxWidth: 184,
     paddingLeft: 14,
     paddingRight: SPACING.md,
   },

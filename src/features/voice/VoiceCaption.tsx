@@ -1,9 +1,10 @@
-import { type ReactElement, useRef } from 'react'
-import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { type ReactElement, useRef, useState } from 'react'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Text } from '@/components/ui/Text'
 import { MAX_CHROME_FONT_SCALE, SPACING, TYPOGRAPHY } from '@/theme/tokens'
 
+import { getCaptionLayout } from './captionLayout'
 import type { PauseReason, VoiceState } from './voiceState'
 
 const PAUSE_HINTS: Record<PauseReason, string> = {
@@ -21,6 +22,7 @@ interface Caption {
 function getCaption(state: VoiceState): Caption {
   const { status, pauseReason, finalTranscript, interimTranscript, question, sentence } = state
   if (pauseReason) return { context: question, text: '', mutedText: PAUSE_HINTS[pauseReason] }
+  if (state.isPreparing && !question) return { context: '', text: '', mutedText: 'One moment…' }
   if (status !== 'listening') {
     return sentence
       ? { context: question, text: sentence, mutedText: '' }
@@ -37,19 +39,30 @@ function getCaption(state: VoiceState): Caption {
 
 interface VoiceCaptionProps {
   state: VoiceState
-  lineCount: number
+  /** In points, at a font scale of 1. */
+  height: number
 }
 
-/** The transcript or the current sentence. Its height is fixed, so the buttons never move. */
-export function VoiceCaption({ state, lineCount }: VoiceCaptionProps): ReactElement {
+/** The transcript or the current sentence. Its height is fixed, so the panel never jumps. */
+export function VoiceCaption({ state, height }: VoiceCaptionProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null)
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CHROME_FONT_SCALE)
+  const window = useWindowDimensions()
+  const [width, setWidth] = useState(window.width)
+  const fontScale = Math.min(window.fontScale, MAX_CHROME_FONT_SCALE)
   const { context, text, mutedText } = getCaption(state)
-  const textHeight = lineCount * TYPOGRAPHY.transcript.lineHeight + TYPOGRAPHY.secondary.lineHeight
+  const isListening = state.status === 'listening'
+  const { variant, lineCount, isQuestionVisible } = getCaptionLayout(
+    text.length + mutedText.length,
+    context !== '',
+    { width: width / fontScale, height },
+  )
 
   return (
-    <View style={{ gap: SPACING.xs, height: textHeight * fontScale + SPACING.xs }}>
-      {context !== '' && (
+    <View
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={[styles.caption, { height: height * fontScale }]}
+    >
+      {isQuestionVisible && (
         <Text
           variant="secondary"
           tone="secondary"
@@ -59,16 +72,20 @@ export function VoiceCaption({ state, lineCount }: VoiceCaptionProps): ReactElem
           {context}
         </Text>
       )}
+      {/* A transcript scrolls to its last words; a sentence ends in an ellipsis. */}
       <ScrollView
         ref={scrollViewRef}
-        key={state.sentence}
-        onContentSizeChange={() => {
-          if (state.status === 'listening') scrollViewRef.current?.scrollToEnd()
-        }}
+        onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+        scrollEnabled={isListening}
+        style={{ maxHeight: lineCount * TYPOGRAPHY[variant].lineHeight * fontScale }}
       >
-        <Text variant="transcript" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+        <Text
+          variant={variant}
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          numberOfLines={isListening ? undefined : lineCount}
+        >
           {text}
-          <Text variant="transcript" tone="tertiary" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+          <Text variant={variant} tone="tertiary" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
             {mutedText}
           </Text>
         </Text>
@@ -76,3 +93,7 @@ export function VoiceCaption({ state, lineCount }: VoiceCaptionProps): ReactElem
     </View>
   )
 }
+
+const styles = StyleSheet.create({
+  caption: { gap: SPACING.xs },
+})

@@ -16,13 +16,13 @@ import { useVoiceSession } from './voiceSession'
 
 interface VoiceOverlayProps {
   activeProfile: Profile
-  isKeyboardVisible: boolean
+  isMicrophoneHidden: boolean
 }
 
 /** The floating microphone while the session is idle, and the panel while it runs. */
 export function VoiceOverlay({
   activeProfile,
-  isKeyboardVisible,
+  isMicrophoneHidden,
 }: VoiceOverlayProps): ReactElement | null {
   const { system } = useServices()
   const toasts = useToasts()
@@ -47,7 +47,7 @@ export function VoiceOverlay({
   }
 
   if (state.status === 'idle') {
-    if (isKeyboardVisible) return null
+    if (isMicrophoneHidden) return null
     return (
       <MicrophoneButton
         color={color}

@@ -32,12 +32,12 @@ const TOPICS: Record<'ios' | 'android', Record<'tap' | 'automation', Topic[]>> =
       {
         icon: Lock,
         title: 'Lock Screen',
-        text: 'Touch and hold the Lock Screen, customise it, then tap below the clock and choose Earshot.',
+        text: 'Touch and hold the Lock Screen, customize it, then tap below the clock and choose Earshot.',
       },
       {
         icon: ToggleRight,
-        title: 'Control Centre',
-        text: 'On iOS 18 or later, open Control Centre, tap + and add “Start voice chat” or “Open profile”.',
+        title: 'Control Center',
+        text: 'On iOS 18 or later, open Control Center, tap + and add “Start voice chat” or “Open profile”.',
       },
     ],
     automation: [

@@ -47,7 +47,8 @@ export function ProfileRow({
   const colors = useColors()
   const isLargeText = useIsLargeText()
   const host = getHost(profile.url)
-  const marks = [...(isDefault ? ['Default'] : []), ...(profile.isDemo ? ['Demo'] : [])]
+  const hasDemoMark = profile.isDemo && profile.name !== 'Demo'
+  const marks = [...(isDefault ? ['Default'] : []), ...(hasDemoMark ? ['Demo'] : [])]
 
   return (
     <Pressable
