@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import { type ReactElement, useEffect, useRef } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
+import { EDGE_FADE_WIDTH, EdgeFade } from '@/components/ui/EdgeFade'
 import { IconButton } from '@/components/ui/IconButton'
 import { SpringPressable } from '@/components/ui/SpringPressable'
 import { useReduceMotion } from '@/components/ui/useReduceMotion'
@@ -67,25 +68,28 @@ export function ProfileBar({
 
   return (
     <View style={styles.bar}>
-      <ScrollView
-        ref={scrollViewRef}
-        role="tablist"
-        aria-label="Profiles"
-        contentContainerStyle={styles.chips}
-        horizontal
-        onLayout={() => scrollViewRef.current?.scrollTo({ x: activeOffset, animated: false })}
-        showsHorizontalScrollIndicator={false}
-      >
-        {profiles.map((profile) => (
-          <ProfileBarButton
-            key={profile.id}
-            isActive={profile.id === activeProfileId}
-            profile={profile}
-            onEdit={onEdit}
-            onSelect={onSelect}
-          />
-        ))}
-      </ScrollView>
+      <View style={styles.scrollArea}>
+        <ScrollView
+          ref={scrollViewRef}
+          role="tablist"
+          aria-label="Profiles"
+          contentContainerStyle={styles.chips}
+          horizontal
+          onLayout={() => scrollViewRef.current?.scrollTo({ x: activeOffset, animated: false })}
+          showsHorizontalScrollIndicator={false}
+        >
+          {profiles.map((profile) => (
+            <ProfileBarButton
+              key={profile.id}
+              isActive={profile.id === activeProfileId}
+              profile={profile}
+              onEdit={onEdit}
+              onSelect={onSelect}
+            />
+          ))}
+        </ScrollView>
+        <EdgeFade />
+      </View>
       <IconButton
         backgroundColor={colors.fill}
         color={colors.secondary}
@@ -98,6 +102,7 @@ export function ProfileBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: SPACING.sm, paddingRight: 12, paddingTop: SPACING.sm },
-  chips: { gap: SPACING.sm, paddingLeft: 12 },
+  bar: { flexDirection: 'row', gap: SPACING.xs, paddingRight: 12, paddingTop: SPACING.sm },
+  scrollArea: { flex: 1 },
+  chips: { gap: SPACING.sm, paddingLeft: 12, paddingRight: EDGE_FADE_WIDTH },
 })
