@@ -32,6 +32,29 @@ describe('availability', () => {
 
     expect(getAvailability(getState(), SERVER_URL)).toBe('pending')
   })
+
+  it('is ready when the connection returns to a document that a failed load kept', async () => {
+    const { page, webView, sendEvent, getState } = await openChat()
+    page.loadServerUrl()
+    webView.emitEvent({
+      type: 'loadFailed',
+      url: SERVER_URL,
+      reason: 'unreachable',
+      isPreviousPageKept: true,
+    })
+
+    await sendEvent({ type: 'connectionChanged', isConnected: true })
+
+    expect(getAvailability(getState(), SERVER_URL)).toBe('ready')
+  })
+
+  it('is pending once the window that held the document has closed', async () => {
+    const { unmountView, getState } = await openChat()
+
+    unmountView()
+
+    expect(getAvailability(getState(), SERVER_URL)).toBe('pending')
+  })
 })
 
 it("recognizes Google's refusal of web views", async () => {
@@ -54,6 +77,44 @@ it('reports a redirect to public http', async () => {
   })
 
   expect(getState().failure.reason).toBe('insecureRedirect')
+})
+
+it('keeps the block page when a retry meets the same certificate', async () => {
+  const { page, webView, getState } = await openChat()
+  const certificateFailure = {
+    type: 'loadFailed',
+    url: SERVER_URL,
+    reason: 'certificate',
+    isPreviousPageKept: true,
+  }
+  webView.emitEvent(certificateFailure)
+  webView.loadUrl = () => webView.emitEvent(certificateFailure)
+
+  await page.reloadPage()
+
+  expect(getState().failure.reason).toBe('certificate')
+})
+
+it('keeps a lost connection that a cached document reports before it has loaded', async () => {
+  const { webView, sendEvent, showKind, getState } = await openChat()
+  webView.emitEvent({ type: 'loadStarted', url: SERVER_URL })
+  await showKind('loading', 'document-2')
+  await sendEvent({ type: 'connectionChanged', isConnected: false })
+
+  webView.emitEvent({ type: 'loadFinished', url: SERVER_URL })
+
+  expect(getState().failure?.reason).toBe('unreachable')
+})
+
+it('forgets a lost connection that the previous document reported', async () => {
+  const { webView, sendEvent, showKind, getState } = await openChat()
+  webView.emitEvent({ type: 'loadStarted', url: SERVER_URL })
+  await sendEvent({ type: 'connectionChanged', isConnected: false })
+  await showKind('loading', 'document-2')
+
+  webView.emitEvent({ type: 'loadFinished', url: SERVER_URL })
+
+  expect(getState().failure).toBeNull()
 })
 
 it('clears the failure when the connection returns', async () => {

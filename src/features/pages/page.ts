@@ -12,10 +12,10 @@ import type {
 } from '@/services/webView'
 
 import type { LinkRouter } from './linkRouter'
-import { type LoadEvent, reduceLoadState } from './loadState'
+import type { LoadEvent } from './loadState'
 import { createPageChannel } from './pageChannel'
 import type { PageConnection } from './pageConnection'
-import { createPageState, type PageState, reducePageEvent } from './pageState'
+import { createPageState, type PageState, reduceLoadEvent, reducePageEvent } from './pageState'
 import { checkServer } from './serverCheck'
 
 // A second termination within this time is shown as a failure, which ends a crash loop.
@@ -103,7 +103,7 @@ export function createPage(
   }
 
   function applyLoadEvent(event: LoadEvent): void {
-    store.setState((state) => ({ ...state, ...reduceLoadState(state, event) }))
+    store.setState((state) => reduceLoadEvent(state, event, serverUrl))
   }
 
   function handleWebViewEvent(event: WebViewEvent): void {
@@ -147,11 +147,12 @@ export function createPage(
   }
 
   async function reloadPage(): Promise<void> {
-    const { hasContent, isRetrying, url } = store.getState()
+    const { hasContent, failure, isRetrying, url } = store.getState()
     if (isRetrying) return
 
     // A failed load replaces the last page with an error page on Android, as a 502 does everywhere.
-    if (hasContent) {
+    // `checkServer` reports a bad certificate as unreachable, which would lift the block page.
+    if (hasContent && failure?.reason !== 'certificate') {
       store.setState({ isRetrying: true })
       const { status } = await checkServer(services, serverUrl)
       if (status === 'unreachable') {
@@ -182,10 +183,14 @@ export function createPage(
     connection: channel,
     getWebViewOptions,
     attachView(nextView) {
+      const { webViewVersion } = store.getState()
       view = nextView
       return () => {
         if (view !== nextView) return
         view = null
+        // Android can destroy the window, and with it the document, while the app keeps running.
+        const isDocumentLost = webViewVersion === store.getState().webViewVersion
+        if (isDocumentLost) replaceWebView(store.getState().host, getReloadUrl())
         onViewDetached()
       }
     },
