@@ -17,7 +17,7 @@ interface QuestionOptions extends AnswerRequestOptions {
 }
 
 /** Takes a question from the wait for the page to `answerEnded`. Resolves when the page is free. */
-export async function askQuestion(options: QuestionOptions): Promise<void> {
+export async function submitQuestion(options: QuestionOptions): Promise<void> {
   const pingController = createChildController(options.signal)
   startPinging(options, pingController.signal)
   // The connection may have been lost since the session started.

@@ -14,7 +14,7 @@ import type { Services } from '@/services/services'
 import { startDictation } from './dictation'
 import type { MicrophoneAccess } from './microphoneAccess'
 import { getUnusablePageReason } from './pageReadiness'
-import { askQuestion } from './question'
+import { submitQuestion } from './question'
 import type { RunRecognition } from './recognitionRunner'
 import { createSessionAudio } from './sessionAudio'
 import type { VoiceErrorReason } from './voiceErrors'
@@ -113,7 +113,7 @@ export function createSessionRuntime(options: SessionRuntimeOptions): SessionRun
   }
 
   function startQuestion(question: string, startsNewChat: boolean): void {
-    const runningQuestion = askQuestion({
+    const runningQuestion = submitQuestion({
       services,
       lease,
       question,
@@ -146,7 +146,7 @@ export function createSessionRuntime(options: SessionRuntimeOptions): SessionRun
         })
       case 'playEndTone':
         return services.audioPlayer.playTone('listeningEnded')
-      case 'askQuestion':
+      case 'submitQuestion':
         return startQuestion(effect.question, effect.startsNewChat)
       case 'speak':
         return turn.speechQueue.enqueueUtterances(effect.utterances)

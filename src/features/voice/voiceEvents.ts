@@ -43,7 +43,7 @@ export type VoiceEffect =
   | { type: 'closeSession' }
   | { type: 'listen'; initialTranscript: string }
   | { type: 'playEndTone' }
-  | { type: 'askQuestion'; question: string; startsNewChat: boolean }
+  | { type: 'submitQuestion'; question: string; startsNewChat: boolean }
   | { type: 'speak'; utterances: string[] }
   | { type: 'pause'; reason: PauseReason }
   /** Leads to `audioReclaimed`, unless another app still has the audio. */

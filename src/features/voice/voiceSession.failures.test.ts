@@ -8,7 +8,7 @@ beforeEach(async () => {
   app = await createTestVoiceApp()
 })
 
-async function askQuestion() {
+async function submitQuestion() {
   await app.startSession()
   await app.dictateText('Is it far?')
 }
@@ -23,7 +23,7 @@ async function signInAgain() {
 describe('the page', () => {
   it('listens while the page loads, and sends when it is ready', async () => {
     app.home.page.setAvailability('pending')
-    await askQuestion()
+    await submitQuestion()
     expect(app.home.page.questions).toEqual([])
 
     app.home.page.setAvailability('ready')
@@ -34,7 +34,7 @@ describe('the page', () => {
 
   it('fails when the page is not ready within 30 s', async () => {
     app.home.page.setAvailability('pending')
-    await askQuestion()
+    await submitQuestion()
 
     await app.services.scheduler.advanceTime(30_000)
 
@@ -82,14 +82,14 @@ describe('the page', () => {
   it('reports a staged attachment', async () => {
     app.home.page.commandFailures.submitQuestion = 'attachmentStaged'
 
-    await askQuestion()
+    await submitQuestion()
 
     expect(app.getState().errorReason).toBe('attachmentStaged')
   })
 })
 
 describe('a failed answer', () => {
-  beforeEach(askQuestion)
+  beforeEach(submitQuestion)
 
   it.each([
     'modelError',
@@ -163,7 +163,7 @@ describe('a failed answer', () => {
 })
 
 describe('an expired session', () => {
-  beforeEach(askQuestion)
+  beforeEach(submitQuestion)
 
   it('sends the question again once the page has signed in', async () => {
     await app.emitAnswer({ type: 'answerFailed', reason: 'signedOut' })
@@ -203,7 +203,7 @@ describe('an expired session', () => {
 
 describe('profile changes', () => {
   it('fails on a switch in mid-answer', async () => {
-    await askQuestion()
+    await submitQuestion()
 
     app.profiles.activateProfile(app.work.id)
 
@@ -211,7 +211,7 @@ describe('profile changes', () => {
   })
 
   it('retries on the profile that the question was for', async () => {
-    await askQuestion()
+    await submitQuestion()
     app.profiles.activateProfile(app.work.id)
 
     app.session.retrySession()
@@ -230,7 +230,7 @@ describe('profile changes', () => {
   })
 
   it('replaces the session silently when one starts on another profile', async () => {
-    await askQuestion()
+    await submitQuestion()
 
     await app.startSession({ profileId: app.work.id })
 
@@ -240,7 +240,7 @@ describe('profile changes', () => {
   })
 
   it('ends when the profile is deleted', async () => {
-    await askQuestion()
+    await submitQuestion()
 
     await app.profiles.deleteProfile(app.home.id)
 
@@ -248,7 +248,7 @@ describe('profile changes', () => {
   })
 
   it('fails as signed out when the site data is cleared', async () => {
-    await askQuestion()
+    await submitQuestion()
 
     await app.profiles.clearSiteData(app.home.id)
 

@@ -34,7 +34,7 @@ const emitTranscript: Action = ({ services: { recognizer } }, stepIndex) =>
 
 /** The actions of an ordinary conversation, which are drawn more often. */
 const COMMON_ACTIONS: Record<string, Action> = {
-  askQuestion: async (app, stepIndex) => {
+  submitQuestion: async (app, stepIndex) => {
     if (app.getState().status === 'idle') await app.startSession()
     emitTranscript(app, stepIndex)
     await app.services.scheduler.advanceTime(1500)

@@ -38,7 +38,7 @@ export function startListening(state: VoiceState, initialTranscript = ''): Trans
 
 export function sendQuestion(state: VoiceState, question: string): Transition {
   return createTransition(beginTurn(state, { status: 'sending', question, pendingPrompt: null }), {
-    type: 'askQuestion',
+    type: 'submitQuestion',
     question,
     startsNewChat: state.needsNewChat,
   })
