@@ -86,6 +86,7 @@ export const pageEventSchema = z.discriminatedUnion('type', [
     reason: z.enum([
       'modelError',
       'requestError',
+      'pageReloaded',
       'signedOut',
       'termsNotAccepted',
       'rateLimited',

@@ -76,7 +76,7 @@ it('fails the answer when the document unloads', async () => {
   // Playwright drops the messages of a document that really unloads.
   await chat.page.evaluate(`dispatchEvent(new PageTransitionEvent('pagehide'))`)
 
-  expect(await waitForFailureReason(chat)).toBe('requestError')
+  expect(await waitForFailureReason(chat)).toBe('pageReloaded')
 })
 
 describe('a dropped connection', () => {

@@ -5,13 +5,20 @@ import { CommandError } from '../commandError'
 import { runWithoutKeyboard, withTimeout } from '../dom'
 
 import { observeAnswer, type AnswerObserver } from './answerObserver'
-import { clickStopButton, fillComposer, openComposer, openNewChat } from './composer'
+import {
+  clickStopButton,
+  fillComposer,
+  openComposer,
+  openNewChat,
+  resubmitQuestion,
+} from './composer'
 import { saveDraft, type Draft } from './draft'
 import { hasStagedAttachment } from './elements'
 import { isSignedOutKind, type PageState } from './pageState'
 import type { Session } from './session'
 
-const SEND_TIMEOUT_MS = 5000
+const SEND_TIMEOUT_MS = 10_000
+const RESUBMIT_INTERVAL_MS = 250
 const STOP_TIMEOUT_MS = 3000
 /** The page resets its composer for about a second after an answer has ended. */
 const DRAFT_RELEASE_DELAY_MS = 2000
@@ -39,7 +46,7 @@ export function createTurns(session: Session, pageState: PageState): Turns {
     if (isSignedOutKind(kind)) currentTurn?.answer?.fail('signedOut')
   })
   window.addEventListener('pagehide', () => {
-    currentTurn?.answer?.fail(session.getStatus() === 'signedOut' ? 'signedOut' : 'requestError')
+    currentTurn?.answer?.fail(session.getStatus() === 'signedOut' ? 'signedOut' : 'pageReloaded')
   })
 
   /** Cancels the current turn at once, and runs `task` when that turn has left the composer. */
@@ -66,7 +73,13 @@ export function createTurns(session: Session, pageState: PageState): Turns {
       if (turn.isCancelled) return draft.release()
       const answer = (turn.answer = observeTurn(turn, question))
       form.requestSubmit()
-      if (await withTimeout(answer.questionSent, SEND_TIMEOUT_MS)) return
+      // The page ignores a submit, without any sign, while it loads the conversation's history.
+      const resubmitInterval = setInterval(() => {
+        if (!turn.isCancelled) resubmitQuestion(question)
+      }, RESUBMIT_INTERVAL_MS)
+      const isSent = await withTimeout(answer.questionSent, SEND_TIMEOUT_MS)
+      clearInterval(resubmitInterval)
+      if (isSent) return
       turn.isCancelled = true
       answer.fail('requestError')
       throw new CommandError('controlUnavailable')
