@@ -239,6 +239,14 @@ describe('profile changes', () => {
     expect(app.services.audioSession.isActive).toBe(true)
   })
 
+  it("ends the answer when the path of the profile's address changes", async () => {
+    await submitQuestion()
+
+    await app.profiles.updateProfile(app.home.id, { url: 'https://chat.earshot.test/chat' })
+
+    expect(app.getState().errorReason).toBe('pageReloaded')
+  })
+
   it('ends when the profile is deleted', async () => {
     await submitQuestion()
 

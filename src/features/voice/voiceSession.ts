@@ -101,11 +101,14 @@ export function createVoiceSession(
     const { profileId } = store.getState()
     if (profileId === null) return
     const profile = findProfile(next.profiles, profileId)
+    const previousProfile = findProfile(previous.profiles, profileId)
 
     if (!profile) {
       dispatch({ type: 'stopped' })
-    } else if (profile.dataStoreId !== findProfile(previous.profiles, profileId)?.dataStoreId) {
+    } else if (profile.dataStoreId !== previousProfile?.dataStoreId) {
       dispatch({ type: 'sessionFailed', reason: 'signedOut' })
+    } else if (profile.url !== previousProfile.url) {
+      dispatch({ type: 'sessionFailed', reason: 'pageReloaded' })
     } else if (previous.activeProfileId === profileId && next.activeProfileId !== profileId) {
       dispatch({ type: 'profileSwitched' })
     }
