@@ -134,6 +134,15 @@ describe('without separate data stores', () => {
     expect(app.voiceSession.store.getState().errorReason).toBe('signedOut')
   })
 
+  it('opens the new active profile while a phone session still holds its page', async () => {
+    const { app, ids } = await launchWithSharedStore(2)
+    app.pages.acquirePage(ids[1], { allowsWindowless: false })
+
+    app.profiles.activateProfile(ids[0])
+
+    expect(getOpenIds(app)).toEqual([ids[0]])
+  })
+
   it('clears the store when the last profile is deleted', async () => {
     const { app, ids } = await launchWithSharedStore(1)
     app.services.webHost.sharedDataStoreClearCount = 0

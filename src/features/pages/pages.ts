@@ -72,7 +72,14 @@ export function createPages({ services, records, toasts, profiles }: PagesDepend
   /** The leased profiles, then the active one, then the recent ones, as far as there is room. */
   function selectOpenProfiles(): Profile[] {
     const { profiles: allProfiles, activeProfileId } = profiles.store.getState()
-    const leasedProfileIds = [...leases].map(({ profileId }) => profileId).reverse()
+    // A profile switch ends a phone session, which must not then hold the only data store.
+    const leasedProfileIds = [...leases]
+      .filter(
+        (lease) =>
+          !sharedDataStore || lease.allowsWindowless || lease.profileId === activeProfileId,
+      )
+      .map(({ profileId }) => profileId)
+      .reverse()
     recentProfileIds = [...new Set([activeProfileId ?? [], recentProfileIds].flat())]
       .filter((profileId) => findProfile(allProfiles, profileId))
       .slice(0, MAX_OPEN_PAGE_COUNT)
