@@ -1,9 +1,9 @@
+import { runWithTimeout } from '@/lib/cancellation'
 import { logError } from '@/lib/logError'
 import type { Toasts } from '@/lib/toasts'
 import type { AudioClip, SpeechProvider, Voice } from '@/services/audio'
 import type { Services } from '@/services/services'
 
-import { runWithTimeout } from './cancellation'
 import { getPlaybackTimeoutMs, PROVIDER_TIMEOUT_MS } from './speechTimeouts'
 import { selectVoice } from './systemVoices'
 import type { VoiceSettings } from './voiceSettings'

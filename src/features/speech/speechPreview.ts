@@ -1,10 +1,10 @@
+import { runWithTimeout, TimeoutError } from '@/lib/cancellation'
 import { logError } from '@/lib/logError'
 import { createRequiredContext } from '@/lib/requiredContext'
 import type { AudioClip } from '@/services/audio'
 import type { Services } from '@/services/services'
 import { SpeechProviderError, type SpeechProviderErrorReason } from '@/services/speechProviderError'
 
-import { runWithTimeout, TimeoutError } from './cancellation'
 import { getPhrases } from './phrases/phrases'
 import { getPlaybackTimeoutMs, PROVIDER_TIMEOUT_MS } from './speechTimeouts'
 import { selectVoice } from './systemVoices'

@@ -1,7 +1,7 @@
+import { createChildController, TimeoutError } from '@/lib/cancellation'
 import { logError } from '@/lib/logError'
 import type { AudioClip } from '@/services/audio'
 
-import { createChildController, TimeoutError } from './cancellation'
 import type { Speaker } from './speaker'
 
 const PREFETCH_COUNT = 2

@@ -3,8 +3,8 @@ import {
   type PageCommandErrorReason,
   type PageLease,
 } from '@/features/pages/pageConnection'
-import { addCleanup, createChildController } from '@/features/speech/cancellation'
 import { createUtteranceStream } from '@/features/speech/utteranceStream'
+import { addCleanup, createChildController } from '@/lib/cancellation'
 import { logError } from '@/lib/logError'
 import type { PageEvent } from '@/page-script/protocol'
 import type { Services } from '@/services/services'

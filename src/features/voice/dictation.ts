@@ -1,4 +1,4 @@
-import { addCleanup, createChildController } from '@/features/speech/cancellation'
+import { addCleanup, createChildController } from '@/lib/cancellation'
 import type { RecognitionErrorReason, RecognitionEvent, RecognitionOptions } from '@/services/audio'
 import type { Services } from '@/services/services'
 

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import { runWithTimeout } from '@/features/speech/cancellation'
 import type { VoiceSettings } from '@/features/speech/voiceSettings'
+import { runWithTimeout } from '@/lib/cancellation'
 import { logError } from '@/lib/logError'
 import { createRequiredContext } from '@/lib/requiredContext'
 import type { Toasts } from '@/lib/toasts'

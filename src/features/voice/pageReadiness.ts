@@ -1,5 +1,5 @@
 import type { PageLease } from '@/features/pages/pageConnection'
-import { addCleanup, createChildController } from '@/features/speech/cancellation'
+import { addCleanup, createChildController } from '@/lib/cancellation'
 import type { Scheduler } from '@/services/system'
 
 import type { VoiceErrorReason } from './voiceErrors'

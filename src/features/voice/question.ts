@@ -1,4 +1,4 @@
-import { createChildController } from '@/features/speech/cancellation'
+import { createChildController } from '@/lib/cancellation'
 import { logError } from '@/lib/logError'
 
 import {

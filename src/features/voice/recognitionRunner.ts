@@ -1,4 +1,4 @@
-import { addCleanup } from '@/features/speech/cancellation'
+import { addCleanup } from '@/lib/cancellation'
 import type { RecognitionEvent, RecognitionOptions } from '@/services/audio'
 import type { Services } from '@/services/services'
 

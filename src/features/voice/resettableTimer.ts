@@ -1,4 +1,4 @@
-import { addCleanup } from '@/features/speech/cancellation'
+import { addCleanup } from '@/lib/cancellation'
 import type { Scheduler } from '@/services/system'
 
 /** Cancels the previous call's timer and starts a new one. */

@@ -1,4 +1,4 @@
-import { addCleanup, createChildController, runWithTimeout } from '@/features/speech/cancellation'
+import { addCleanup, createChildController, runWithTimeout } from '@/lib/cancellation'
 import { logError } from '@/lib/logError'
 import type { EnqueueTask } from '@/lib/taskQueue'
 import type { AudioSessionEvent } from '@/services/audio'

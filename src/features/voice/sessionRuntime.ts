@@ -1,10 +1,10 @@
 import type { StoreApi } from 'zustand/vanilla'
 
 import type { AcquirePage } from '@/features/pages/pageConnection'
-import { addCleanup, createChildController } from '@/features/speech/cancellation'
 import { createSpeaker } from '@/features/speech/speaker'
 import { createSpeechQueue, type SpeechQueue } from '@/features/speech/speechQueue'
 import type { VoiceSettings } from '@/features/speech/voiceSettings'
+import { addCleanup, createChildController } from '@/lib/cancellation'
 import { logError } from '@/lib/logError'
 import type { EnqueueTask } from '@/lib/taskQueue'
 import type { Toasts } from '@/lib/toasts'
