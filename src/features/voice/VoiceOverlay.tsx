@@ -5,7 +5,7 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement'
 import { findProfile, type Profile } from '@/features/profiles/profile'
 import { useProfiles } from '@/features/profiles/profiles'
 import { useProfileColor } from '@/features/profiles/useProfileColor'
-import { useVoiceSettings } from '@/features/speech/voiceSettings'
+import { useVoiceSettings, type VoicePreferences } from '@/features/speech/voiceSettings'
 import { useToasts } from '@/lib/toasts'
 import { useServices } from '@/services/services'
 
@@ -42,7 +42,7 @@ export function VoiceOverlay({
   // An announcement while listening would be recognized as speech; a tone marks that state.
   useAnnouncement(state.pauseReason ? 'Paused' : state.status === 'sending' ? 'Sending' : null)
 
-  function updateSettings(changes: Parameters<typeof voiceSettings.updateSettings>[0]): void {
+  function updateSettings(changes: Partial<VoicePreferences>): void {
     voiceSettings.updateSettings(changes).catch(toasts.reportSaveFailure)
   }
 
