@@ -1,6 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
-import { pressButton } from '../support/appScreen'
+import { reloadFromMenu } from '../support/appScreen'
 import { waitForComposer, waitForLoginForm } from '../support/chatPage'
 import { launchTestApp, type TestApp } from '../support/launchTestApp'
 
@@ -56,8 +56,7 @@ describe('auto-login', () => {
     const page = await testApp.findPage('Home')
 
     const whenReloaded = page.waitForEvent('load')
-    await pressButton('Menu')
-    await userEvent.press(screen.getByRole('menuitem', { name: 'Reload' }))
+    await reloadFromMenu()
     await whenReloaded
     await waitForLoginForm(page)
 

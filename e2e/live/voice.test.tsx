@@ -3,12 +3,12 @@ import type { Page } from 'playwright-core'
 
 import { en } from '@/features/speech/phrases/en'
 
-import { pressButton, sayUtterance } from '../support/appScreen'
+import { pressButton, reloadFromMenu, sayUtterance } from '../support/appScreen'
 import { CAR_LAUNCH_OPTIONS, getCarRowTitles, waitForStoredPrompts } from '../support/carScreen'
 import type { TestApp } from '../support/launchTestApp'
 import { startConversation, waitForListening } from '../support/voiceChat'
 
-import { createPrompt, listPromptNames } from './support/librechatPage'
+import { createPrompt, listPromptNames, typeQuestion } from './support/librechatPage'
 import { launchLiveApp } from './support/liveApp'
 
 const MAX_CAR_ROW_COUNT = 500
@@ -37,6 +37,13 @@ async function abortAnswer(page: Page, buttonName: string) {
   return response.status()
 }
 
+async function waitForListedQuestions(page: Page, questions: readonly string[]) {
+  const expectedTexts = questions.map((question) => expect.stringContaining(question))
+  await waitFor(async () =>
+    expect(await page.locator('.user-turn').allTextContents()).toEqual(expectedTexts),
+  )
+}
+
 describe('a spoken question', () => {
   it.each([
     ['visible', false],
@@ -54,6 +61,18 @@ describe('a spoken question', () => {
     // Playwright reports -1 until the response has ended.
     expect(streamRequest.timing().responseEnd).toBe(-1)
     expect(await abortAnswer(testApp.page, 'Stop')).toBe(200)
+  })
+
+  it('is answered if it is asked while a conversation is still loading', async () => {
+    const testApp = await launchLiveApp({ usesManualClock: true })
+    const { page } = testApp
+    await typeQuestion(page, SHORT_QUESTIONS[0])
+
+    await reloadFromMenu()
+    await pressButton('Start voice chat')
+    await askUntilSpoken(testApp, SHORT_QUESTIONS[1])
+
+    await waitForListedQuestions(page, SHORT_QUESTIONS)
   })
 })
 
@@ -73,13 +92,7 @@ describe('a conversation on a hidden page', () => {
     await waitForListening(services)
 
     await webView.setHidden(false)
-    await waitFor(async () =>
-      expect(await page.locator('.user-turn').allTextContents()).toEqual(
-        [SHORT_QUESTIONS[0], LONG_QUESTION, SHORT_QUESTIONS[1]].map((question) =>
-          expect.stringContaining(question),
-        ),
-      ),
-    )
+    await waitForListedQuestions(page, [SHORT_QUESTIONS[0], LONG_QUESTION, SHORT_QUESTIONS[1]])
   })
 })
 

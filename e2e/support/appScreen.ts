@@ -21,6 +21,11 @@ export async function openProfileEditor(profileName: string): Promise<void> {
   await userEvent.longPress(await screen.findByRole('tab', { name: profileName }))
 }
 
+export async function reloadFromMenu(): Promise<void> {
+  await pressButton('Menu')
+  await userEvent.press(await screen.findByRole('menuitem', { name: 'Reload' }))
+}
+
 /** Waits for the app to listen, says `transcript`, and skips the silence that ends it. */
 export async function sayUtterance(
   { recognizer, scheduler }: FakeServices,

@@ -65,6 +65,12 @@ export async function fillComposer(question: string): Promise<HTMLFormElement> {
   return form
 }
 
+/** The page empties the composer when it takes a question, so this never sends one twice. */
+export function resubmitQuestion(question: string): void {
+  const composer = findComposer()
+  if (composer?.value === question && isSendEnabled()) composer.form?.requestSubmit()
+}
+
 /** The page enables its stop button a render after the stream has opened. */
 export async function clickStopButton(hasAnswerEnded: () => boolean): Promise<void> {
   await waitForDom(() => hasAnswerEnded() || findStopButton(), CONTROL_TIMEOUT_MS)

@@ -43,6 +43,19 @@ describe('submitQuestion', () => {
     expect(chat.server.activity.questions).toMatchObject([{ text }])
   })
 
+  it('submits again if the page ignores a submit, and sends the question once', async () => {
+    const chat = await openChat()
+    await chat.page.evaluate(`addEventListener('submit', (event) => {
+      event.preventDefault()
+      event.stopPropagation()
+    }, { capture: true, once: true })`)
+
+    await submitQuestion(chat)
+
+    await chat.waitForEvent('answerCompleted')
+    expect(chat.server.activity.questions).toHaveLength(1)
+  })
+
   it('refuses on the login page', async () => {
     expect(await submitQuestion(await openLogin())).toBe('signedOut')
   })
