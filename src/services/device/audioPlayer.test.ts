@@ -52,6 +52,15 @@ it.each([
   expect(createExpoPlayer.mock.calls[0][0]).toEqual({ uri: expectedUri })
 })
 
+it('encodes every byte value of a long clip', async () => {
+  const bytes = Uint8Array.from({ length: 20_000 }, (_, index) => index % 256)
+
+  await startClip({ ...CLIP, bytes })
+
+  const expectedUri = `data:audio/wav;base64,${Buffer.from(bytes).toString('base64')}`
+  expect(createExpoPlayer.mock.calls[0][0]).toEqual({ uri: expectedUri })
+})
+
 it('resolves and releases the player when the clip finishes', async () => {
   const { player, playback } = await startClip()
 

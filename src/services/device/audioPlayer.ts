@@ -1,4 +1,3 @@
-import { base64 } from '@scure/base'
 import { type AudioSource, createAudioPlayer as createExpoPlayer } from 'expo-audio'
 
 import { logError } from '@/lib/logError'
@@ -15,10 +14,26 @@ const TONE_SOURCES: Record<Tone, AudioSource> = {
 /** The default response format of `/audio/speech`. */
 const FALLBACK_MIME_TYPE = 'audio/mpeg'
 
+/** Stays below the engine's limit on the number of arguments. */
+const BYTES_PER_CALL = 8192
+
+/**
+ * Runs between two sentences. `btoa` is native in Hermes, while `@scure/base` goes through Expo's
+ * `TextDecoder` polyfill, which takes 100 ms or more for one clip in an interpreter.
+ */
+function encodeBase64(bytes: Uint8Array): string {
+  let binaryText = ''
+  for (let offset = 0; offset < bytes.length; offset += BYTES_PER_CALL) {
+    const chunk = bytes.subarray(offset, offset + BYTES_PER_CALL)
+    binaryText += Reflect.apply(String.fromCharCode, null, chunk)
+  }
+  return btoa(binaryText)
+}
+
 /** On iOS expo-audio decodes only `data:audio/` URIs, and picks the decoder by the subtype. */
 function createDataUri({ mimeType, bytes }: AudioClip): string {
   const audioType = /^audio\/[\w.+-]+/.exec(mimeType.toLowerCase())?.[0] ?? FALLBACK_MIME_TYPE
-  return `data:${audioType};base64,${base64.encode(bytes)}`
+  return `data:${audioType};base64,${encodeBase64(bytes)}`
 }
 
 async function playSource(source: AudioSource, signal?: AbortSignal): Promise<void> {
