@@ -53,10 +53,19 @@ export function CellWaveform({
     return () => loop.stop()
   }, [phase, loopDurationMs])
 
-  useEffect(
-    () => subscribeLevel?.((toValue) => Animated.spring(level, { ...SPRING, toValue }).start()),
-    [level, subscribeLevel],
-  )
+  // One spring tracks the input natively. A spring for each level would render every cell when it
+  // ends. It starts again with each `listening`, because a value that no view uses stops tracking.
+  useEffect(() => {
+    if (motion !== 'listening' || !subscribeLevel) return
+    const inputLevel = new Animated.Value(0)
+    const spring = Animated.spring(level, { ...SPRING, toValue: inputLevel })
+    spring.start()
+    const unsubscribe = subscribeLevel((nextLevel) => inputLevel.setValue(nextLevel))
+    return () => {
+      unsubscribe()
+      spring.stop()
+    }
+  }, [level, motion, subscribeLevel])
 
   const rowOffsets = Array.from(
     { length: 2 * halfRowCount + 1 },
