@@ -2,9 +2,12 @@
 
 export const CODE_SPAN = /(?<!`)(?:```.+?```|``.+?``|`[^`]+`)/
 
-/** A single `$` follows Pandoc's rule, as in LibreChat, so that "$5 and $10" are prices. */
+/**
+ * A single `$` follows Pandoc's rule, as in LibreChat, so that "$5 and $10" are prices. A search
+ * for the closing delimiter ends at the next opening one, or a run of them would be quadratic.
+ */
 export const FORMULA_SPAN =
-  /\$\$[^$]+\$\$|\\\(.+?\\\)|\\\[.+?\\\]|(?<![\\$\w])\$(?!\s)(?:\\.|[^\\$`])+(?<!\s)\$(?![\w$])/
+  /\$\$[^$]+\$\$|\\\((?:[^\\]|\\[^(])+?\\\)|\\\[(?:[^\\]|\\[^[])+?\\\]|(?<![\\$\w])\$(?!\s)(?:\\.|[^\\$`])+(?<!\s)\$(?![\w$])/
 
 const LINK_SPAN = /\[[^[\]]*\]\((?:[^()]|\([^()]*\))*\)/
 
