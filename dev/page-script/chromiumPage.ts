@@ -12,15 +12,17 @@ export const PHONE_CONTEXT_OPTIONS: BrowserContextOptions = {
 
 export const BRIDGE_SCRIPT = 'window.ReactNativeWebView = { postMessage: sendToTest }'
 
+export const THROTTLED_TIMERS_SCRIPT = `for (const name of ['setTimeout', 'setInterval']) {
+  const startTimer = window[name]
+  window[name] = (task, delayMs = 0, ...rest) => startTimer(task, Math.max(delayMs, 1000), ...rest)
+}`
+
 /** A locked phone: no animation frames, and no timer shorter than one second. */
 export const HIDDEN_PAGE_SCRIPT = `{
   Object.defineProperty(document, 'visibilityState', { value: 'hidden' })
   Object.defineProperty(document, 'hidden', { value: true })
   window.requestAnimationFrame = () => 0
-  for (const name of ['setTimeout', 'setInterval']) {
-    const startTimer = window[name]
-    window[name] = (task, delayMs = 0, ...rest) => startTimer(task, Math.max(delayMs, 1000), ...rest)
-  }
+  ${THROTTLED_TIMERS_SCRIPT}
 }`
 
 export interface ChromiumPage extends PageDriver {

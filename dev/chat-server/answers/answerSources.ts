@@ -51,6 +51,6 @@ export function createManualSource(): { source: AnswerSource; answer: ManualAnsw
 }
 
 /** Like a model's tokens: leading whitespace included, long words cut in the middle. */
-function splitIntoTokens(text: string): string[] {
+export function splitIntoTokens(text: string): string[] {
   return text.match(/\s*\S{1,6}|\s+/gu) ?? []
 }
