@@ -56,8 +56,8 @@ input[type='range'] {
     height: 32px;
     background: radial-gradient(closest-side, #ffffff 12.5px, rgb(0 0 0 / 20%) 13px, transparent);
     /* Paints the track from its start up to the thumb. */
-    border-image: linear-gradient(transparent 14px, AccentColor 0 18px, transparent 0) 0 0 0 1 / 0 0
-      0 calc(100vw + 3px) / 0 0 0 100vw;
+    border-image: linear-gradient(transparent 14px, var(--active) 0 18px, transparent 0) 0 0 0 1 / 0
+      0 0 calc(100vw + 3px) / 0 0 0 100vw;
   }
 }
 

@@ -2,9 +2,11 @@ import { type ReactElement, useState } from 'react'
 import { Modal, Pressable, StyleSheet, Text, View } from 'react-native'
 
 import type { MenuProps } from '@/services/system'
+import { useColors } from '@/theme/useColors'
 
 /** A `button` that opens a list of `menuitem`s. */
 export function FakeMenu({ accessibilityLabel, items, children }: MenuProps): ReactElement {
+  const colors = useColors()
   const [isOpen, setIsOpen] = useState(false)
 
   return (
@@ -14,7 +16,7 @@ export function FakeMenu({ accessibilityLabel, items, children }: MenuProps): Re
       </Pressable>
       <Modal transparent visible={isOpen} onRequestClose={() => setIsOpen(false)}>
         <Pressable style={StyleSheet.absoluteFill} onPress={() => setIsOpen(false)} />
-        <View role="menu" style={styles.menu}>
+        <View role="menu" style={[styles.menu, { backgroundColor: colors.fill }]}>
           {items.map(({ title, onSelect }) => (
             <Pressable
               key={title}
@@ -25,7 +27,7 @@ export function FakeMenu({ accessibilityLabel, items, children }: MenuProps): Re
                 onSelect()
               }}
             >
-              <Text style={styles.title}>{title}</Text>
+              <Text style={[styles.title, { color: colors.primary }]}>{title}</Text>
             </Pressable>
           ))}
         </View>
@@ -37,14 +39,13 @@ export function FakeMenu({ accessibilityLabel, items, children }: MenuProps): Re
 const styles = StyleSheet.create({
   menu: {
     position: 'absolute',
-    top: 96,
+    top: 44,
     right: 12,
     width: 220,
     paddingVertical: 6,
     borderRadius: 14,
-    backgroundColor: '#f7f7f7',
     boxShadow: '0 8px 32px rgba(0, 0, 0, 0.25)',
   },
   item: { justifyContent: 'center', minHeight: 44, paddingHorizontal: 16 },
-  title: { color: '#111111', fontSize: 17 },
+  title: { fontSize: 17 },
 })

@@ -57,6 +57,8 @@ export function connectPanel(panel: Document, services: FakeServices): void {
   )
   setInterval(() => {
     getElement<HTMLButtonElement>('say').disabled = !recognizer.isListening
+    if (recognizer.isListening)
+      recognizer.emitEvent({ type: 'level', level: 0.5 + Math.random() / 2 })
     showLines('spoken', systemVoice.spokenTexts)
     showLines('opened', system.openedUrls)
   }, REFRESH_INTERVAL_MS)

@@ -12,6 +12,7 @@ const lightColors = {
   /** Text and icons on `primary` or on a profile's color. */
   inverse: '#ffffff',
   hairline: 'rgba(0, 0, 0, 0.08)',
+  scrim: 'rgba(0, 0, 0, 0.16)',
   success: '#047857',
   warning: '#b45309',
   danger: '#d42222',
@@ -30,6 +31,7 @@ const darkColors: Colors = {
   tertiary: '#8f8f8f',
   inverse: '#0a0a0a',
   hairline: 'rgba(255, 255, 255, 0.07)',
+  scrim: 'rgba(0, 0, 0, 0.4)',
   success: '#34d399',
   warning: '#fbbf24',
   danger: '#f87171',

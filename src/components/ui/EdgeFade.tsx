@@ -4,7 +4,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 
 import { useColors } from '@/theme/useColors'
 
-export const EDGE_FADE_WIDTH = 24
+export const EDGE_FADE_WIDTH = 32
 
 /** Fades the right edge of its parent into the chrome, as a hint that the content scrolls. */
 export function EdgeFade(): ReactElement {

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { SPACING, TYPOGRAPHY } from '@/theme/tokens'
 import { useColors } from '@/theme/useColors'
@@ -17,12 +17,13 @@ interface FootnoteProps {
 
 export function Footnote({ text, tone = 'tertiary', icon: Icon }: FootnoteProps): ReactElement {
   const colors = useColors()
+  const { fontScale } = useWindowDimensions()
   useAnnouncement(Icon ? text : null)
   return (
     <View style={styles.footnote}>
       {Icon && (
-        <View style={styles.icon}>
-          <Icon color={colors[tone]} size={14} />
+        <View style={[styles.icon, { height: TYPOGRAPHY.caption.lineHeight * fontScale }]}>
+          <Icon color={colors[tone]} size={14 * fontScale} />
         </View>
       )}
       <Text variant="caption" tone={tone} style={styles.text}>
@@ -34,6 +35,6 @@ export function Footnote({ text, tone = 'tertiary', icon: Icon }: FootnoteProps)
 
 const styles = StyleSheet.create({
   footnote: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.md },
-  icon: { height: TYPOGRAPHY.caption.lineHeight, justifyContent: 'center' },
+  icon: { justifyContent: 'center' },
   text: { flex: 1 },
 })

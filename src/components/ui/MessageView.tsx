@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
-import { getTint, MAX_CHROME_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from '@/theme/tokens'
+import { getTint, MAX_CONTENT_WIDTH, SPACING } from '@/theme/tokens'
 import { useColors } from '@/theme/useColors'
 
 import { Button, type ButtonAction } from './Button'
@@ -45,7 +45,7 @@ export function MessageView({
         </IconTile>
         <View style={[styles.column, isShortWindow && styles.fill]}>
           <View style={styles.group}>
-            <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+            <Text role="heading" variant="heading">
               {title}
             </Text>
             <Text tone="secondary">{message}</Text>

@@ -55,13 +55,13 @@ export function Row({
       <View style={[styles.texts, !isLargeText && styles.inlineTexts]}>
         <View style={[styles.labels, !value && styles.onlyLabels]}>
           <Text tone={isDestructive ? 'danger' : 'primary'}>{label}</Text>
-          {description && (
+          {Boolean(description) && (
             <Text variant="caption" tone="tertiary">
               {description}
             </Text>
           )}
         </View>
-        {value && (
+        {Boolean(value) && (
           <Text
             variant="secondary"
             tone="secondary"

@@ -70,7 +70,12 @@ export function WelcomeView({ onAddServer, onTryDemo }: WelcomeViewProps): React
               motion="still"
             />
           )}
-          <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+          <Text
+            role="heading"
+            variant="display"
+            style={styles.headline}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
             Your own AI server, within earshot.
           </Text>
           <View style={styles.highlights}>
@@ -118,6 +123,7 @@ const styles = StyleSheet.create({
   introduction: { flexGrow: 1, gap: SPACING.lg, justifyContent: 'center' },
   tabletIntroduction: { flexGrow: 0, paddingBottom: SPACING.lg },
   brand: { alignItems: 'center', flexDirection: 'row', gap: 10 },
+  headline: { maxWidth: 340 },
   highlights: { gap: SPACING.md },
   highlight: { flexDirection: 'row', gap: 14 },
   actions: { gap: SPACING.sm },

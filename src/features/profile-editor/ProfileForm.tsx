@@ -4,6 +4,7 @@ import { type ScrollView, StyleSheet, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { FormScrollView } from '@/components/ui/FormScrollView'
 import { ScreenHeader } from '@/components/ui/ScreenHeader'
+import { useReduceMotion } from '@/components/ui/useReduceMotion'
 import { ProfileChip } from '@/features/profiles/ProfileChip'
 import { SPACING } from '@/theme/tokens'
 
@@ -32,6 +33,7 @@ export function ProfileForm({
   ...props
 }: ProfileFormProps): ReactElement {
   const { draft, mode, onChange } = props
+  const isMotionReduced = useReduceMotion()
   const scrollViewRef = useRef<ScrollView>(null)
   const signInOffsetRef = useRef(0)
 
@@ -39,8 +41,9 @@ export function ProfileForm({
     if (!invalidSection) return
     scrollViewRef.current?.scrollTo({
       y: invalidSection.name === 'server' ? 0 : signInOffsetRef.current,
+      animated: !isMotionReduced,
     })
-  }, [invalidSection])
+  }, [invalidSection, isMotionReduced])
 
   return (
     <FormScrollView ref={scrollViewRef}>

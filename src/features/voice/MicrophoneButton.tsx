@@ -61,6 +61,7 @@ export function MicrophoneButton({
       {...responderProps}
       style={[
         styles.anchor,
+        isDragging && styles.draggedAnchor,
         {
           left: insets.left + SPACING.sm,
           top: insets.top + SPACING.sm,
@@ -70,6 +71,7 @@ export function MicrophoneButton({
     >
       <SpringPressable
         aria-label={isLocked ? 'Microphone locked' : 'Start voice chat'}
+        accessibilityHint={isLocked ? 'Shows how to allow the microphone' : undefined}
         accessibilityActions={MOVE_ACTIONS.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={({ nativeEvent }) => {
           const action = MOVE_ACTIONS.find(({ name }) => name === nativeEvent.actionName)
@@ -98,6 +100,8 @@ export function MicrophoneButton({
 
 const styles = StyleSheet.create({
   anchor: { position: 'absolute' },
+  // The release that ends a drag must not press the button.
+  draggedAnchor: { pointerEvents: 'box-only' },
   button: {
     alignItems: 'center',
     borderRadius: BUTTON_SIZE / 2,

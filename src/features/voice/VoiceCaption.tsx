@@ -15,7 +15,7 @@ const PAUSE_HINTS: Record<PauseReason, string> = {
 interface Caption {
   context: string
   text: string
-  /** Provisional words, or a hint, after `text`. */
+  /** A provisional word, or a hint, after `text`. */
   mutedText: string
 }
 
@@ -30,10 +30,14 @@ function getCaption(state: VoiceState): Caption {
   }
   if (!finalTranscript && !interimTranscript)
     return { context: '', text: '', mutedText: 'Ask anything…' }
+  // A whole utterance can be interim, and muting all of it would look like the hint.
+  const transcript = `${finalTranscript} ${interimTranscript}`.trim()
+  const lastSpaceIndex = transcript.lastIndexOf(' ')
+  const splitIndex = interimTranscript && lastSpaceIndex > 0 ? lastSpaceIndex : transcript.length
   return {
     context: '',
-    text: finalTranscript && `${finalTranscript} `,
-    mutedText: interimTranscript,
+    text: transcript.slice(0, splitIndex),
+    mutedText: transcript.slice(splitIndex),
   }
 }
 

@@ -80,7 +80,7 @@ export function VoiceControls({
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, justifyContent: 'flex-end' },
   toggle: { alignItems: 'center', flexDirection: 'row', flexGrow: 1, gap: SPACING.sm },
   capsule: {
     borderRadius: RADIUS.full,

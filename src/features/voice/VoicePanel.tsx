@@ -44,7 +44,7 @@ export function VoicePanel({
   const colors = useColors()
   const accentColor = useProfileColor(profile.color)
   const { bottom, left, right } = useSafeAreaInsets()
-  const { height, width } = useWindowDimensions()
+  const { height, width, fontScale } = useWindowDimensions()
   const isLargeText = useIsLargeText()
   const isTwoColumns = useIsShortWindow() && width >= 640
   const isCompact = height < 700
@@ -77,7 +77,7 @@ export function VoicePanel({
     <VoiceControls
       {...controlProps}
       accentColor={accentColor}
-      isNarrow={isLargeText || width < 375}
+      isNarrow={fontScale > 1 || width < 375}
     />
   )
 
@@ -92,7 +92,7 @@ export function VoicePanel({
         },
       ]}
     >
-      <EnterTransition offsetY={0} style={styles.scrim} />
+      <EnterTransition offsetY={0} style={[styles.scrim, { backgroundColor: colors.scrim }]} />
       <EnterTransition
         offsetY={48}
         role="region"
@@ -133,11 +133,7 @@ export function VoicePanel({
 
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  scrim: {
-    ...StyleSheet.absoluteFill,
-    backgroundColor: 'rgba(0, 0, 0, 0.16)',
-    pointerEvents: 'none',
-  },
+  scrim: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   panel: {
     alignSelf: 'center',
     borderCurve: 'continuous',

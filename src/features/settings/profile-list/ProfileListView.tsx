@@ -102,7 +102,7 @@ export function ProfileListView({
         items={profiles}
         keyExtractor={({ id }) => id}
         ListFooterComponent={
-          <Footnote text="Your first server is the default. Widgets, shortcuts and your voice assistant start there." />
+          <Footnote text="The first of your own servers is the default. Widgets, shortcuts and your voice assistant start there." />
         }
         ListHeaderComponent={
           reorderState ? (

@@ -45,7 +45,7 @@ export function OptionList({
       Nothing matches “{query.trim()}”. Check the spelling or try a shorter search.
     </Text>
   ) : (
-    <ActivityIndicator aria-label="Loading" color={colors.secondary} style={styles.empty} />
+    <ActivityIndicator accessibilityLabel="Loading" color={colors.secondary} style={styles.empty} />
   )
 
   return (
