@@ -166,7 +166,9 @@ async function recordFetchResponse(
     const response = await pendingResponse
     result.status = response.status
     result.retryAfter = response.headers.get('Retry-After')
-    if (recorder.hasTextListener()) recorder.addText(await response.clone().text())
+    // The page retries a 401 without reading its body, so a wait for that body can miss the retry.
+    const readsBody = recorder.hasTextListener() && response.status !== 401
+    if (readsBody) recorder.addText(await response.clone().text())
     result.outcome = 'completed'
   } catch (error) {
     if (error instanceof DOMException && error.name === 'AbortError') result.outcome = 'aborted'

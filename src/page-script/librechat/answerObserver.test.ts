@@ -79,6 +79,31 @@ it('fails the answer when the document unloads', async () => {
   expect(await waitForFailureReason(chat)).toBe('pageReloaded')
 })
 
+it("follows a retry that the page sends before the 401's body can be read", async () => {
+  const chat = await openChat()
+  await chat.page.getByRole('heading', { name: /Alex/ }).waitFor()
+  chat.server.queueAnswer({ text: 'At six.' })
+  chat.server.expireAccessTokens()
+  // A cloned 401 ends only with the page's next fetch.
+  await chat.page.evaluate(`{
+    const { clone } = Response.prototype
+    const observedFetch = fetch
+    let endBody
+    Response.prototype.clone = function () {
+      if (this.status !== 401) return clone.call(this)
+      return { text: () => new Promise((resolve) => (endBody = resolve)) }
+    }
+    window.fetch = (...args) => {
+      endBody?.('')
+      return observedFetch(...args)
+    }
+  }`)
+
+  await submitQuestion(chat)
+
+  expect(await waitForAnswerText(chat)).toBe('At six.\n\n')
+})
+
 describe('a dropped connection', () => {
   it('continues with the unseen text after the resume', async () => {
     const { chat, answer } = await startAnswer()
