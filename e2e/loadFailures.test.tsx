@@ -44,6 +44,14 @@ describe.each(['offline', 'badGateway'])('a server that is %s', (availability) =
   })
 })
 
+it('hides the microphone while a failure replaces the page', async () => {
+  await launchWithServer('offline')
+
+  await screen.findByRole('heading', { name: /Can’t reach/ })
+
+  expect(screen.queryByRole('button', { name: 'Start voice chat' })).not.toBeOnTheScreen()
+})
+
 it('shows the banner when the connection is lost while the page is open', async () => {
   const { server, page } = await openChat()
   server.updateSettings({ availability: 'offline' })
