@@ -65,7 +65,7 @@ describe('the commercial purchase', () => {
   it('changes only the status label in Settings', async () => {
     await launchSignedIn()
     await openSettings()
-    await screen.findByText('Your speech is recognized on this phone.')
+    await screen.findByText('Your speech is recognised on this phone.')
     const expectedScreen = describeScreen().map((item) =>
       item === 'Private use' ? 'Commercial, confirmed' : item,
     )

@@ -51,7 +51,7 @@ export function AppearanceSection({ draft, onChange }: AppearanceSectionProps): 
 
   return (
     <Section title="Appearance">
-      <View role="radiogroup" aria-label="Color" style={styles.grid}>
+      <View role="radiogroup" aria-label="Colour" style={styles.grid}>
         {PROFILE_COLORS.map((color) => {
           const isSelected = color.light === draft.color
           return (

@@ -24,12 +24,12 @@ export interface ListeningSectionProps {
 function describeRecognition(supportsOnDevice: boolean, allowsNetwork: boolean): string {
   if (supportsOnDevice) {
     return allowsNetwork
-      ? 'Your speech is recognized on this phone. It goes online only for a language that the phone can’t recognize on its own.'
-      : 'Your speech is recognized on this phone.'
+      ? 'Your speech is recognised on this phone. It goes online only for a language that the phone can’t recognise on its own.'
+      : 'Your speech is recognised on this phone.'
   }
   return allowsNetwork
-    ? 'This phone can’t recognize this language on its own, so what you say goes to its speech service, such as Apple’s or Google’s.'
-    : 'This phone can’t recognize this language on its own. Choose another, or turn on online recognition to use Apple’s or Google’s speech service.'
+    ? 'This phone can’t recognise this language on its own, so what you say goes to its speech service, such as Apple’s or Google’s.'
+    : 'This phone can’t recognise this language on its own. Choose another, or turn on online recognition to use Apple’s or Google’s speech service.'
 }
 
 export function ListeningSection({

@@ -114,10 +114,10 @@ describe('speech output', () => {
 })
 
 describe('listening', () => {
-  it('says that speech is recognized on the device', async () => {
+  it('says that speech is recognised on the device', async () => {
     await renderSettings('/settings')
 
-    expect(screen.getByText('Your speech is recognized on this phone.')).toBeOnTheScreen()
+    expect(screen.getByText('Your speech is recognised on this phone.')).toBeOnTheScreen()
   })
 
   it('says where speech goes once online recognition is allowed', async () => {

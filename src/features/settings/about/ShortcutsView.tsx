@@ -32,7 +32,7 @@ const TOPICS: Record<'ios' | 'android', Record<'tap' | 'automation', Topic[]>> =
       {
         icon: Lock,
         title: 'Lock Screen',
-        text: 'Touch and hold the Lock Screen, customize it, then tap below the clock and choose Earshot.',
+        text: 'Touch and hold the Lock Screen, customise it, then tap below the clock and choose Earshot.',
       },
       {
         icon: ToggleRight,
