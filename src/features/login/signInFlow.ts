@@ -39,15 +39,10 @@ export function createSignInFlow(signInWindow: SignInWindow, linkRouter: LinkRou
       trustedOrigin: new URL(serverUrl).origin,
       script: '',
       shouldLoadUrl(request) {
-        const decision = linkRouter.routeNavigation(request, {
-          serverUrl,
-          currentUrl: store.getState().url,
-        })
-        if (decision === 'blockInsecure')
-          applyLoadEvent({ type: 'insecureNavigationBlocked', url: request.url })
-        if (decision === 'load' && request.isTopFrame && !isSameOrigin(request.url, serverUrl))
-          hasLeftServer = true
-        return decision === 'load'
+        const context = { serverUrl, currentUrl: store.getState().url }
+        const shouldLoad = linkRouter.routeNavigation(request, context, applyLoadEvent)
+        hasLeftServer ||= shouldLoad && request.isTopFrame && !isSameOrigin(request.url, serverUrl)
+        return shouldLoad
       },
       onEvent(event) {
         if (event.type === 'windowRequested') linkRouter.routeWindow(event.url, signInWindow)

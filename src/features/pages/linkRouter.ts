@@ -4,12 +4,8 @@ import type { Toasts } from '@/lib/toasts'
 import type { System } from '@/services/system'
 import type { NavigationRequest } from '@/services/webView'
 
-import {
-  decideNavigation,
-  decideWindow,
-  type NavigationContext,
-  type NavigationDecision,
-} from './navigationPolicy'
+import type { LoadEvent } from './loadState'
+import { decideNavigation, decideWindow, type NavigationContext } from './navigationPolicy'
 
 interface LinkSource {
   serverUrl: string
@@ -24,7 +20,12 @@ export interface SignInWindow extends LinkSource {
 /** Carries out the navigation policy's decisions that lead out of a web view. */
 export interface LinkRouter {
   store: StoreApi<{ signInWindow: SignInWindow | null }>
-  routeNavigation(request: NavigationRequest, context: NavigationContext): NavigationDecision
+  /** Returns whether the web view may load the URL. */
+  routeNavigation(
+    request: NavigationRequest,
+    context: NavigationContext,
+    onLoadEvent: (event: LoadEvent) => void,
+  ): boolean
   routeWindow(url: string, source: LinkSource): void
   closeSignInWindow(): void
 }
@@ -40,10 +41,13 @@ export function createLinkRouter(system: System, toasts: Toasts): LinkRouter {
 
   return {
     store,
-    routeNavigation(request, context) {
+    routeNavigation(request, context, onLoadEvent) {
       const decision = decideNavigation(request, context)
       if (decision === 'openInSystem') openInSystem(request.url)
-      return decision
+      if (decision === 'blockInsecure') {
+        onLoadEvent({ type: 'insecureNavigationBlocked', url: request.url })
+      }
+      return decision === 'load'
     },
     routeWindow(url, source) {
       if (!system.isForeground()) return

@@ -11,8 +11,8 @@ export interface NavigationContext {
   currentUrl: string
 }
 
-export type NavigationDecision = 'load' | 'openInSystem' | 'blockInsecure' | 'block'
-export type WindowDecision = 'openSignInSheet' | 'openInSystem' | 'block'
+type NavigationDecision = 'load' | 'openInSystem' | 'blockInsecure' | 'block'
+type WindowDecision = 'openSignInSheet' | 'openInSystem' | 'block'
 
 function isWebUrl(url: URL): boolean {
   return url.protocol === 'https:' || url.protocol === 'http:'

@@ -131,15 +131,12 @@ export function createPage(
       initialUrl,
       trustedOrigin: new URL(serverUrl).origin,
       script,
-      shouldLoadUrl(request) {
-        const decision = linkRouter.routeNavigation(request, {
-          serverUrl,
-          currentUrl: store.getState().url,
-        })
-        if (decision === 'blockInsecure')
-          applyLoadEvent({ type: 'insecureNavigationBlocked', url: request.url })
-        return decision === 'load'
-      },
+      shouldLoadUrl: (request) =>
+        linkRouter.routeNavigation(
+          request,
+          { serverUrl, currentUrl: store.getState().url },
+          applyLoadEvent,
+        ),
       onEvent(event) {
         if (webViewVersion === store.getState().webViewVersion) handleWebViewEvent(event)
       },
