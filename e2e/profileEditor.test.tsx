@@ -124,6 +124,17 @@ describe('a saved login', () => {
     expect(services.biometrics.promptMessages).toHaveLength(1)
   })
 
+  it('says why it stays locked on a phone that has lost its biometrics', async () => {
+    const { services, app } = await editProfile({ autoLogin: true })
+    services.biometrics.hasEnrollment = false
+    services.system.setForeground(true)
+    await waitFor(() => expect(app.loginLock.store.getState().isBiometricsEnrolled).toBe(false))
+
+    await pressButton(/Saved login/)
+
+    expect(await screen.findByText(/turn the lock off in Settings/)).toBeOnTheScreen()
+  })
+
   it('has to be entered again for another origin', async () => {
     await editProfile({ autoLogin: true })
     const otherServer = await startTestServer()

@@ -58,7 +58,15 @@ export function useProfileDraft(initialProfile: Profile | undefined): ProfileDra
     unlockLogin() {
       if (!initialProfile) return
       savedLogins.unlockLogin(initialProfile, UNLOCK_PROMPT).then(
-        (result) => setDrafts((current) => applyUnlockResult(current, result)),
+        (result) => {
+          setDrafts((current) => applyUnlockResult(current, result))
+          if (result.status === 'cancelled' && !loginLock.store.getState().isBiometricsEnrolled) {
+            toasts.showToast({
+              message:
+                'Set up a face or fingerprint on this phone, or turn the lock off in Settings.',
+            })
+          }
+        },
         (error: unknown) => {
           logError(error)
           toasts.showToast({ message: 'Couldn’t read the saved login. Try again.' })

@@ -93,7 +93,11 @@ export function createSessionRuntime(options: SessionRuntimeOptions): SessionRun
     lease.retryLoad()
     const allowsDialogs = !isInCar && getPageErrorReason() === null
     const access = await options.microphoneAccess.requestAccess({ allowsDialogs, signal })
-    if (typeof access === 'string') return getPageErrorReason() ?? access
+    if (typeof access === 'string') {
+      // A microphone that shows a lock explains the lock, whatever the page shows.
+      const isLocked = !isInCar && options.microphoneAccess.store.getState().permission === 'denied'
+      return isLocked ? access : (getPageErrorReason() ?? access)
+    }
 
     recognitionOptions = access
     // A page error needs the audio too, to be spoken.

@@ -166,6 +166,15 @@ describe('permission and consent', () => {
     expect(app.services.audioSession.activations).toEqual([])
   })
 
+  it('reports a denied permission before a signed-out page', async () => {
+    app.services.recognizer.permission = 'denied'
+    app.home.page.setAvailability('signedOut')
+
+    await app.startSession()
+
+    expect(app.getState().errorReason).toBe('permissionDenied')
+  })
+
   it('clears the lock when the app returns with permission', async () => {
     app.services.recognizer.permission = 'denied'
     await app.startSession()
