@@ -1,3 +1,4 @@
+import { logError } from '@/lib/logError'
 import type { CommandFailureReason, PageCommand, PageEvent } from '@/page-script/protocol'
 import type { Unsubscribe } from '@/services/system'
 
@@ -14,6 +15,12 @@ export class PageCommandError extends Error {
   ) {
     super(`page command ${commandType} failed with reason ${reason}`)
   }
+}
+
+/** For a command that a reload or a closed page makes unnecessary, which is not a failure. */
+export function logCommandError(error: unknown): void {
+  const isUnloaded = error instanceof PageCommandError && error.reason === 'documentUnloaded'
+  if (!isUnloaded) logError(error)
 }
 
 export interface PageConnection {

@@ -6,6 +6,7 @@ import type { Services } from '@/services/services'
 import type { Unsubscribe } from '@/services/system'
 
 import type { Page } from './page'
+import { logCommandError } from './pageConnection'
 
 /** Applies the profile's zoom to every new document, and again when it changes. */
 export function watchZoom({ profileId, connection }: Page, profiles: Profiles): Unsubscribe {
@@ -16,7 +17,7 @@ export function watchZoom({ profileId, connection }: Page, profiles: Profiles): 
     const zoom = findProfile(profiles.store.getState().profiles, profileId)?.zoom
     if (documentId === null || zoom === undefined || zoom === appliedZoom) return
     appliedZoom = zoom
-    connection.sendCommand({ type: 'setZoom', zoomPercent: zoom }).catch(logError)
+    connection.sendCommand({ type: 'setZoom', zoomPercent: zoom }).catch(logCommandError)
   }
 
   return combineUnsubscribes(

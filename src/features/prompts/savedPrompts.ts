@@ -1,7 +1,7 @@
 import { z } from 'zod/v3'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import { PageCommandError, type PageConnection } from '@/features/pages/pageConnection'
+import { logCommandError, type PageConnection } from '@/features/pages/pageConnection'
 import { findProfile } from '@/features/profiles/profile'
 import type { Profiles, ProfilesState } from '@/features/profiles/profiles'
 import { logError } from '@/lib/logError'
@@ -108,9 +108,7 @@ export function createSavedPrompts({
         const fetchedAt = new Date(scheduler.getTimeMs()).toISOString()
         if (signOutCount === initialSignOutCount) updateCache({ ...list, fetchedAt })
       } catch (error) {
-        // A reload or a closed page ends the read; that is not a failure.
-        const isUnloaded = error instanceof PageCommandError && error.reason === 'documentUnloaded'
-        if (!isUnloaded) logError(error)
+        logCommandError(error)
       }
       isReading = false
     }

@@ -1,11 +1,11 @@
 import {
+  logCommandError,
   PageCommandError,
   type PageCommandErrorReason,
   type PageLease,
 } from '@/features/pages/pageConnection'
 import { createUtteranceStream } from '@/features/speech/utteranceStream'
 import { addCleanup, createChildController } from '@/lib/cancellation'
-import { logError } from '@/lib/logError'
 import type { PageEvent } from '@/page-script/protocol'
 import type { Services } from '@/services/services'
 
@@ -57,7 +57,7 @@ export async function requestAnswer(options: AnswerRequestOptions): Promise<Requ
   const result = await observer.resultPromise
   if (result === 'cancelled') {
     await submission
-    await connection.sendCommand({ type: 'stopAnswer', turnId }).catch(logError)
+    await connection.sendCommand({ type: 'stopAnswer', turnId }).catch(logCommandError)
   }
   return result
 }

@@ -1,5 +1,5 @@
+import { logCommandError } from '@/features/pages/pageConnection'
 import { createChildController } from '@/lib/cancellation'
-import { logError } from '@/lib/logError'
 
 import {
   type AnswerRequestOptions,
@@ -62,7 +62,7 @@ function startPinging({ lease, services }: QuestionOptions, signal: AbortSignal)
   function sendPing(): void {
     resetTimer(PING_INTERVAL_MS, sendPing)
     if (lease.connection.getDocumentId() === null) return
-    lease.connection.sendCommand({ type: 'ping' }).catch(logError)
+    lease.connection.sendCommand({ type: 'ping' }).catch(logCommandError)
   }
 
   resetTimer(PING_INTERVAL_MS, sendPing)
