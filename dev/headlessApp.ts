@@ -1,5 +1,5 @@
 // The real app without React, for tests and benchmarks that script its pages.
-import { runInNewContext } from 'node:vm'
+import { createContext, runInContext } from 'node:vm'
 
 import { type App, createApp } from '@/createApp'
 import type { Page } from '@/features/pages/page'
@@ -51,8 +51,8 @@ function mountPage(page: Page, { webHost }: FakeServices): ScriptedPage {
     },
   }
   webView.isWindowless = false
-  webView.evaluateScript = (script) =>
-    runInNewContext(script, { window, top: window, location: new URL(page.serverUrl) })
+  const context = createContext({ window, top: window, location: new URL(page.serverUrl) })
+  webView.evaluateScript = (script) => runInContext(script, context)
   const unmountView = page.attachView(webView)
   webView.completeLoad()
 
