@@ -24,6 +24,21 @@ const commonOptions = {
   modulePathIgnorePatterns: ['<rootDir>/dev/package.json'],
 }
 
+const SOURCE_PATTERN = '\\.[jt]sx?$'
+
+/** A phone build runs the React Compiler, and the presets do not. */
+function createPhoneOptions(platform) {
+  const preset = `jest-expo/${platform}`
+  const [transformer, { caller }] = require(`${preset}/jest-preset`).transform[SOURCE_PATTERN]
+  return {
+    ...commonOptions,
+    preset,
+    transform: {
+      [SOURCE_PATTERN]: [transformer, { caller: { ...caller, supportsReactCompiler: true } }],
+    },
+  }
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -34,18 +49,16 @@ module.exports = {
       testPathIgnorePatterns: ['<rootDir>/src/services/device/', '\\.webkit\\.test\\.ts$'],
     },
     {
-      ...commonOptions,
+      ...createPhoneOptions('ios'),
       displayName: 'components',
-      preset: 'jest-expo/ios',
       testMatch: [
         '<rootDir>/(src|dev)/**/*.test.tsx',
         '<rootDir>/src/services/device/**/*.test.ts',
       ],
     },
     ...['ios', 'android'].map((platform) => ({
-      ...commonOptions,
+      ...createPhoneOptions(platform),
       displayName: `e2e-${platform}`,
-      preset: `jest-expo/${platform}`,
       setupFiles: platform === 'android' ? ['<rootDir>/e2e/support/setUpAndroid.ts'] : [],
       testMatch: ['<rootDir>/e2e/*.test.tsx'],
     })),
