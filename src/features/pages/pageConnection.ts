@@ -17,10 +17,17 @@ export class PageCommandError extends Error {
   }
 }
 
-/** For a command that a reload or a closed page makes unnecessary, which is not a failure. */
+// A reload, a sign-out and a lost connection are ordinary, and the screen shows them already.
+const EXPECTED_REASONS: PageCommandErrorReason[] = [
+  'documentUnloaded',
+  'signedOut',
+  'requestFailed',
+]
+
+/** The rejection handler for a command that nothing waits for. */
 export function logCommandError(error: unknown): void {
-  const isUnloaded = error instanceof PageCommandError && error.reason === 'documentUnloaded'
-  if (!isUnloaded) logError(error)
+  if (!(error instanceof PageCommandError && EXPECTED_REASONS.includes(error.reason)))
+    logError(error)
 }
 
 export interface PageConnection {
