@@ -6,9 +6,9 @@ const NEW_LOGIN = { ...OLD_LOGIN, password: 'new password' }
 
 async function launchWithLogins() {
   const app = await launchHeadlessApp()
-  const bystander = await app.addProfile({ name: 'Work', autoLogin: true })
+  const otherProfile = await app.addProfile({ name: 'Work', autoLogin: true })
   const profile = await app.addProfile({ name: 'Home', autoLogin: true })
-  await app.savedLogins.saveLogin(bystander, OLD_LOGIN)
+  await app.savedLogins.saveLogin(otherProfile, OLD_LOGIN)
   await app.savedLogins.saveLogin(profile, OLD_LOGIN)
   return { app, profile }
 }
