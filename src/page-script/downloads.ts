@@ -1,8 +1,8 @@
 import { logError } from '@/lib/logError'
 
 import { postEvent } from './bridge'
+import { MAX_FILE_BYTES } from './limits'
 
-const MAX_FILE_BYTES = 25 * 1024 * 1024
 /** A multiple of 3, so that the Base64 texts of the chunks concatenate without padding. */
 const CHUNK_BYTES = 3 * 128 * 1024
 const MAX_HEADER_LENGTH = 255

@@ -1,4 +1,5 @@
 import { createEmitter } from '@/lib/emitter'
+import { isGatewayError } from '@/lib/httpStatus'
 import { logError } from '@/lib/logError'
 
 import { createDeferred } from './deferred'
@@ -74,7 +75,7 @@ export async function readResponse(
 
 /** True for a network error before the headers, and for a proxy whose server is down. */
 export function isUnreachableStatus(status: number): boolean {
-  return status === 0 || (status >= 502 && status <= 504)
+  return status === 0 || isGatewayError(status)
 }
 
 function observeXhr(): void {

@@ -1,11 +1,11 @@
 import { logError } from '@/lib/logError'
 import type { Toasts } from '@/lib/toasts'
+import { MAX_FILE_BYTES } from '@/page-script/limits'
 import type { Unsubscribe } from '@/services/system'
 import type { WebHost } from '@/services/webView'
 
 import type { PageConnection } from './pageConnection'
 
-const MAX_FILE_BYTES = 25 * 1024 * 1024
 const MAX_BASE64_LENGTH = 4 * Math.ceil(MAX_FILE_BYTES / 3)
 
 const FAILURE_MESSAGES = {

@@ -1,3 +1,4 @@
+import { isGatewayError } from '@/lib/httpStatus'
 import { parseUrl } from '@/lib/urls'
 import type { LoadFailureReason, WebViewEvent } from '@/services/webView'
 
@@ -22,11 +23,6 @@ const GOOGLE_REFUSAL_PATTERN = /disallowed_useragent|ChRkaXNhbGxvd2VkX3VzZXJhZ2V
 
 export function createLoadState(url: string): LoadState {
   return { url, canGoBack: false, progress: 0, hasContent: false, failure: null }
-}
-
-/** A proxy's answer while the server behind it is down. */
-export function isGatewayError(statusCode: number): boolean {
-  return statusCode >= 502 && statusCode <= 504
 }
 
 function isGoogleRefusal(url: string, statusCode: number): boolean {

@@ -1,10 +1,9 @@
 import { z } from 'zod/v3'
 
+import { isGatewayError } from '@/lib/httpStatus'
 import { parseJson } from '@/lib/json'
 import { isSameOrigin } from '@/lib/urls'
 import type { Services } from '@/services/services'
-
-import { isGatewayError } from './loadState'
 
 const CHECK_TIMEOUT_MS = 8_000
 const CONFIG_PATH = '/api/config'
