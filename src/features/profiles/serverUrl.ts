@@ -1,6 +1,7 @@
 import { toASCII } from 'punycode/punycode.js'
 
 import { isLocalHost } from '@/lib/localHosts'
+import { parseUrl } from '@/lib/urls'
 
 export type ServerUrlError =
   'invalidUrl' | 'httpsRequired' | 'credentialsInUrl' | 'unsupportedScheme'
@@ -83,10 +84,10 @@ function parseHost(authority: string): { hostname: string; port: string } | null
 
   // Expo's URL does no punycode, while web views report punycode origins.
   const asciiHostname = toASCII(typedHostname)
-  const candidateUrl = `http://${asciiHostname}:${port}`
-  if (!URL.canParse(candidateUrl)) return null
+  const url = parseUrl(`http://${asciiHostname}:${port}`)
+  if (!url) return null
 
-  const { hostname } = new URL(candidateUrl)
+  const { hostname } = url
   if (hostname.startsWith('[')) return { hostname, port }
   // URL reads `3080`, `192.168.1` and `192.168.1.020` (octal) as addresses that nobody meant.
   if (IPV4_ADDRESS.test(hostname) && hostname !== asciiHostname) return null
