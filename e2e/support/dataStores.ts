@@ -2,10 +2,10 @@ import type { Browser, BrowserContext } from 'playwright-core'
 
 import { createTaskQueue } from '@/lib/taskQueue'
 
-const PHONE_CONTEXT_OPTIONS = {
-  viewport: { width: 390, height: 844 },
-  isMobile: true,
-  hasTouch: true,
+import { PHONE_CONTEXT_OPTIONS } from '../../dev/page-script/chromiumPage'
+
+const DATA_STORE_OPTIONS = {
+  ...PHONE_CONTEXT_OPTIONS,
   // WKWebView has none, and they would answer requests that the tests observe.
   serviceWorkers: 'block',
 } as const
@@ -43,7 +43,7 @@ export function createDataStores(browser: Browser): DataStores {
 
   return {
     getContext(dataStoreId) {
-      const context = contexts.get(dataStoreId) ?? browser.newContext(PHONE_CONTEXT_OPTIONS)
+      const context = contexts.get(dataStoreId) ?? browser.newContext(DATA_STORE_OPTIONS)
       contexts.set(dataStoreId, context)
       return context
     },
